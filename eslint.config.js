@@ -1,0 +1,68 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const TESTS = ['**/test/**', '**/*.test.{js,jsx}'];
+const PARTS = ['app', 'bin', 'chip', 'demo', 'protocol', 'relay', 'site', 'vision'];
+
+const importsOf = (folders) => ({
+  regex: `^(@|(\\.\\./)+)(${folders.join('|')})(/|$)`,
+  message: 'Imports point one way: see docs/architecture.md.',
+});
+const partsOtherThan = (...allowed) => importsOf(PARTS.filter((part) => !allowed.includes(part)));
+const PLATFORM = { regex: '^(node:|react|expo)', message: 'This code runs on every platform.' };
+
+const forbid = (files, patterns, ignores = []) => ({
+  files: [files],
+  ignores: [...TESTS, ...ignores],
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+const APP_ONLY = partsOtherThan('protocol', 'chip', 'vision');
+const ABOVE_SERVICES = importsOf(['screens', 'components', 'features', 'store']);
+
+// Each of these looks right in a browser and wrong on a phone, or does not mirror in Arabic.
+const ONE_SIDED_CLASS =
+  '/(^|\\s)(rtl:|text-(start|end|right)\\b|border-[selr]\\b|-?(m[lr]|p[lr]|left|right)-)/';
+
+export default defineConfig(
+  globalIgnores(['build/', 'app/generated/', 'app/android/', 'app/ios/', '**/.expo/']),
+  js.configs.recommended,
+  { languageOptions: { globals: globals['shared-node-browser'] } },
+  {
+    ignores: ['app/src/**', 'protocol/*', 'chip/**', 'vision/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: TESTS, languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.web.{js,jsx}', 'demo/**/public/**', 'test/**', 'bench/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['app/**/*.{js,jsx}'],
+    extends: [expo],
+    rules: {
+      // Metro resolves the aliases and platform twins, and every export fails on a missing one.
+      'import/no-unresolved': 'off',
+      'no-console': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `Literal[value=${ONE_SIDED_CLASS}], TemplateElement[value.raw=${ONE_SIDED_CLASS}]`,
+          message: 'Use ms-, me-, ps-, pe-, start-, end- and web:rtl:.',
+        },
+      ],
+    },
+  },
+  { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
+  forbid('protocol/**', [partsOtherThan(), PLATFORM]),
+  forbid('{chip,vision}/**', [partsOtherThan('protocol', 'chip'), PLATFORM]),
+  forbid('{relay,site}/**', [partsOtherThan('protocol')]),
+  forbid('app/src/**', [APP_ONLY]),
+  forbid('app/src/screens/**', [APP_ONLY, importsOf(['services'])]),
+  forbid('app/src/features/**', [APP_ONLY, importsOf(['screens', 'components'])]),
+  forbid('app/src/services/**', [APP_ONLY, ABOVE_SERVICES]),
+  // Only a browser twin may reach the simulated chip and the specimens.
+  forbid('app/src/services/**/*.web.js', [importsOf(['relay', 'site', 'bin']), ABOVE_SERVICES]),
+);
