@@ -1,0 +1,3 @@
+import { setUp } from './lib/setUp.js';
+
+await setUp(process.argv.slice(2));

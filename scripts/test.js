@@ -1,0 +1,46 @@
+import { existsSync, readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { getChromiumIfMissing } from './lib/chromium.js';
+import { ROOT, runNode, runNpm, say } from './lib/shell.js';
+
+const SHOWN = { stdout: 'inherit' };
+const NOT_NODE_PARTS = ['app', 'node_modules'];
+
+const testsIn = (folder) =>
+  existsSync(join(ROOT, folder))
+    ? readdirSync(join(ROOT, folder), { recursive: true })
+        .filter((name) => name.endsWith('.test.js'))
+        .map((name) => join(folder, name))
+    : [];
+
+const nodeTest = (files, ...options) =>
+  runNode(['--test', '--test-reporter=spec', ...options, ...files.sort()], SHOWN);
+
+const SUITES = {
+  unit() {
+    const parts = readdirSync(ROOT).filter((name) => !NOT_NODE_PARTS.includes(name));
+    nodeTest(parts.flatMap((part) => testsIn(join(part, 'test'))));
+  },
+  app: () => runNpm(['test', '--workspace', 'app'], SHOWN),
+  acceptance() {
+    getChromiumIfMissing();
+    // A file keeps a relay and a browser busy.
+    const concurrency = Math.max(2, Math.floor(availableParallelism() / 2));
+    nodeTest(testsIn('test/acceptance'), `--test-concurrency=${concurrency}`);
+  },
+};
+
+const named = process.argv.slice(2);
+const failures = [];
+for (const name of named.length ? named : Object.keys(SUITES)) {
+  say(`Tests: ${name}`);
+  try {
+    if (!Object.hasOwn(SUITES, name)) throw new Error(`Choose from ${Object.keys(SUITES)}.`);
+    SUITES[name]();
+  } catch (error) {
+    failures.push(`${name}: ${error.message}`);
+  }
+}
+failures.forEach((failure) => say(`FAILED ${failure}`));
+process.exitCode = failures.length ? 1 : 0;
