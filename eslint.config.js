@@ -7,7 +7,7 @@ const TESTS = ['**/test/**', '**/*.test.{js,jsx}'];
 const PARTS = ['app', 'bin', 'chip', 'demo', 'protocol', 'relay', 'site', 'vision'];
 
 const importsOf = (folders) => ({
-  regex: `^(@|(\\.\\./)+)(${folders.join('|')})(/|$)`,
+  regex: `^(@/?|(\\.\\./)+)(${folders.join('|')})(/|$)`,
   message: 'Imports point one way: see docs/architecture.md.',
 });
 const partsOtherThan = (...allowed) => importsOf(PARTS.filter((part) => !allowed.includes(part)));

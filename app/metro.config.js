@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+const shared = ['protocol', 'chip', 'demo'].map((part) => path.join(__dirname, '..', part));
+config.watchFolders.push(...shared);
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '@/features/Settings/useLocale';
+import IconButton from './IconButton';
+import Text from './Text';
+
+const KEYBOARD_SCROLLABLE = Platform.select({ web: { tabIndex: 0 } });
+
+function BackButton() {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  return (
+    <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+  );
+}
+
+/**
+ * Every screen: an ink header over a white sheet, with its actions in `footer`.
+ * The header scrolls with the sheet, so that large text leaves room for the content.
+ * `start` and `end` fill the top bar; `start={null}` drops Back. With `list`, the children scroll themselves.
+ */
+export default function Frame({
+  title,
+  header,
+  start = <BackButton />,
+  end,
+  footer,
+  list,
+  scrollProps,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const page = (
+    <>
+      <View className="gap-1 px-5 pb-4">
+        {Boolean(title) && (
+          <Text variant="title" tone="onInk" heading={1}>
+            {title}
+          </Text>
+        )}
+        {header}
+      </View>
+      <View
+        className={`rounded-t-sheet bg-sheet ${list ? 'flex-1 overflow-hidden' : 'grow gap-4 px-5 pb-4 pt-5'}`}
+      >
+        {children}
+      </View>
+    </>
+  );
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" className="flex-1 bg-ink">
+      <View style={{ paddingTop: insets.top }}>
+        <View className="min-h-12 flex-row items-center justify-between gap-2 px-2">
+          <View>{start}</View>
+          {end}
+        </View>
+      </View>
+      {list ? (
+        page
+      ) : (
+        <ScrollView
+          className="flex-1"
+          contentContainerClassName="grow"
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          {...KEYBOARD_SCROLLABLE}
+          {...scrollProps}
+        >
+          {page}
+        </ScrollView>
+      )}
+      <View className="bg-sheet" style={{ paddingBottom: insets.bottom }}>
+        {footer && (
+          <View className="gap-2 border-t border-dashed border-line px-5 py-3">{footer}</View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

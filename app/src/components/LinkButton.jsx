@@ -1,0 +1,16 @@
+import { Pressable } from 'react-native';
+import Text from './Text';
+
+export default function LinkButton({ label, className = 'self-start', ...props }) {
+  return (
+    <Pressable
+      role="button"
+      className={`min-h-12 min-w-12 max-w-full justify-center active:opacity-70 ${className}`}
+      {...props}
+    >
+      <Text variant="strongLabel" tone="link">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

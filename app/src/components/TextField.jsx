@@ -1,0 +1,34 @@
+import { TextInput, View } from 'react-native';
+import { useLocale } from '@/features/Settings/useLocale';
+import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
+import { useColors } from './useColors';
+
+/** A labelled input with its hint or error. `prose` is for names; anything else reads left to right. */
+export default function TextField({ label, hint, error, prose, ...input }) {
+  const { isRtl } = useLocale();
+  useAnnouncement(error);
+  return (
+    <View className="gap-1">
+      <Text variant="label" tone="muted" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error || hint}
+        autoCapitalize={prose ? 'words' : 'none'}
+        autoCorrect={false}
+        placeholderTextColor={useColors().muted}
+        className={`min-h-[52px] rounded-field border bg-card px-4 py-2 text-text text-body ${error ? 'border-danger' : 'border-muted'}`}
+        style={{ textAlign: isRtl ? 'right' : 'left', writingDirection: prose ? 'auto' : 'ltr' }}
+        {...input}
+      />
+      {Boolean(error || hint) && (
+        <Text variant="label" tone={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
+          {error || hint}
+        </Text>
+      )}
+    </View>
+  );
+}

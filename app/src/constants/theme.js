@@ -1,0 +1,41 @@
+const both = {
+  mint: '#7ddd7d',
+  amber: '#fbbf24',
+  'on-ink': '#ffffff',
+  'muted-on-ink': '#c3cad3',
+  'ink-raised': '#303842',
+  scrim: '#000000b3',
+};
+
+export const COLORS = {
+  light: {
+    ...both,
+    ink: '#181e25',
+    sheet: '#ffffff',
+    card: '#f2f2f2',
+    line: '#d9dbde',
+    body: '#181e25',
+    muted: '#565c64',
+    link: '#0d1c6a',
+    success: '#15803d',
+    danger: '#b3261e',
+    'success-soft': '#e4f8e4',
+    'warning-soft': '#fff3d6',
+    'danger-soft': '#fde8e6',
+  },
+  dark: {
+    ...both,
+    ink: '#0b0f13',
+    sheet: '#1a2129',
+    card: '#27303a',
+    line: '#414c59',
+    body: '#f3f5f7',
+    muted: '#b4bdc7',
+    link: '#b3c2ff',
+    success: '#7ddd7d',
+    danger: '#ffb4ab',
+    'success-soft': '#1d3524',
+    'warning-soft': '#3d3112',
+    'danger-soft': '#43201d',
+  },
+};

@@ -1,0 +1,80 @@
+import { utc } from '@date-fns/utc';
+import { format } from 'date-fns/format';
+import { ar } from 'date-fns/locale/ar';
+import { enGB } from 'date-fns/locale/en-GB';
+import { fr } from 'date-fns/locale/fr';
+import { ru } from 'date-fns/locale/ru';
+import countries from 'i18n-iso-countries/index';
+import arCountries from 'i18n-iso-countries/langs/ar.json';
+import enCountries from 'i18n-iso-countries/langs/en.json';
+import frCountries from 'i18n-iso-countries/langs/fr.json';
+import ruCountries from 'i18n-iso-countries/langs/ru.json';
+import { I18n, useMakePlural as pluralRule } from 'i18n-js';
+import {
+  ar as arPlural,
+  en as enPlural,
+  fr as frPlural,
+  ru as ruPlural,
+} from 'make-plural/cardinals';
+import { CATALOGUES } from './catalogues';
+
+export const LANGUAGES = {
+  en: {
+    name: 'English',
+    direction: 'ltr',
+    dates: enGB,
+    countries: enCountries,
+    pluralizer: enPlural,
+  },
+  fr: {
+    name: 'Français',
+    direction: 'ltr',
+    dates: fr,
+    countries: frCountries,
+    pluralizer: frPlural,
+  },
+  ru: {
+    name: 'Русский',
+    direction: 'ltr',
+    dates: ru,
+    countries: ruCountries,
+    pluralizer: ruPlural,
+  },
+  ar: {
+    name: 'العربية',
+    direction: 'rtl',
+    dates: ar,
+    countries: arCountries,
+    pluralizer: arPlural,
+  },
+};
+
+const i18n = new I18n();
+CATALOGUES.forEach((catalogue) => i18n.store(catalogue));
+
+function createLocale(language, { direction, dates, countries: countryNames, pluralizer }) {
+  i18n.pluralization.register(language, pluralRule({ pluralizer, includeZero: false }));
+  countries.registerLocale(countryNames);
+  // i18n-js expands placeholders inside values, so a site's own text never goes through `t`.
+  const t = (key, values) => i18n.t(key, { ...values, locale: language });
+  return {
+    language,
+    direction,
+    isRtl: direction === 'rtl',
+    t,
+    errorText: ({ code, retryAfter }) =>
+      retryAfter
+        ? t('common.wait', { count: retryAfter })
+        : t(`errors.${code}`, { defaults: [{ scope: 'errors.unknown' }] }),
+    /** A document's `YYYY-MM-DD` date, which belongs to no time zone. */
+    documentDate: (date) => format(`${date}T00:00:00Z`, 'd MMMM yyyy', { locale: dates, in: utc }),
+    day: (time) => format(time, 'd MMMM yyyy', { locale: dates }),
+    time: (time) => format(time, 'HH:mm', { locale: dates }),
+    /** Undefined for the codes of organisations and specimens. */
+    country: (code) => countries.getName(code, language),
+  };
+}
+
+export const LOCALES = Object.fromEntries(
+  Object.entries(LANGUAGES).map(([language, parts]) => [language, createLocale(language, parts)]),
+);

@@ -1,0 +1,42 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '@/components/Button';
+import ErrorNotice from '@/components/ErrorNotice';
+import Frame from '@/components/Frame';
+import LinkButton from '@/components/LinkButton';
+import Message from '@/components/Message';
+import { leaveSession, unlock } from '@/features/Session/session';
+import { useLocale } from '@/features/Settings/useLocale';
+import { useTask } from '@/features/useTask';
+
+export default function Unlock() {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const task = useTask();
+  const requestWaits = useSelector((state) => Boolean(state.incoming?.link));
+  const prompt = () => task.run(unlock);
+  const promptOnArrival = useEffectEvent(prompt);
+  useEffect(() => {
+    promptOnArrival();
+  }, []);
+
+  return (
+    <Frame
+      start={null}
+      title={t('common.appName')}
+      footer={<Button label={t('auth.unlock')} disabled={task.busy} onPress={prompt} />}
+    >
+      <Message
+        icon="lock-closed"
+        title={t('auth.locked')}
+        text={t(requestWaits ? 'auth.requestWaits' : 'auth.lockedText')}
+      />
+      <ErrorNotice error={task.error} />
+      <LinkButton
+        className="self-center"
+        label={t('auth.otherAccount')}
+        onPress={() => dispatch(leaveSession())}
+      />
+    </Frame>
+  );
+}

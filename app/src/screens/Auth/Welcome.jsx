@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import Button from '@/components/Button';
+import Frame from '@/components/Frame';
+import Icon from '@/components/Icon';
+import LanguageChoice from '@/components/LanguageChoice';
+import Notice from '@/components/Notice';
+import Text from '@/components/Text';
+import { useLocale } from '@/features/Settings/useLocale';
+
+const PROMISES = { read: 'card-outline', see: 'eye-outline', send: 'shield-checkmark-outline' };
+
+export default function Welcome({ navigation }) {
+  const { t } = useLocale();
+  const rejected = useSelector((state) => state.session.rejected);
+  const requestWaits = useSelector((state) => Boolean(state.incoming?.link));
+  return (
+    <Frame
+      start={null}
+      title={t('common.appName')}
+      header={<Text tone="mutedOnInk">{t('auth.tagline')}</Text>}
+      footer={
+        <>
+          <Button label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
+          <Button
+            kind="secondary"
+            label={t('auth.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </>
+      }
+    >
+      {rejected && <Notice kind="warning" announce text={t('errors.unauthorized')} />}
+      {requestWaits && <Notice kind="good" text={t('auth.requestWaits')} />}
+      {Object.entries(PROMISES).map(([promise, icon]) => (
+        <View key={promise} className="flex-row items-center gap-3">
+          <View className="h-11 w-11 items-center justify-center rounded-full bg-mint">
+            <Icon name={icon} color="ink" />
+          </View>
+          <Text>{t(`auth.promises.${promise}`)}</Text>
+        </View>
+      ))}
+      <Text variant="strong" heading={2} className="mt-2">
+        {t('common.language')}
+      </Text>
+      <LanguageChoice />
+    </Frame>
+  );
+}

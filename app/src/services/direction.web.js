@@ -1,0 +1,3 @@
+export async function applyDirection({ language, direction }) {
+  Object.assign(document.documentElement, { lang: language, dir: direction });
+}

@@ -1,0 +1,53 @@
+import { CodedError } from '@protocol';
+import { storage } from '../storage';
+import { sealJson, unsealJson } from './seal';
+
+const entryName = (profileId, collection, id) => ['vault', profileId, collection, id].join('/');
+
+/** Every stored entry of every vault. Names hold nothing personal, so this needs no key. */
+export async function vaultEntries() {
+  return (await storage.keys())
+    .map((name) => {
+      const [root, profileId, collection, id] = name.split('/');
+      return root === 'vault' && { name, profileId, collection, id };
+    })
+    .filter(Boolean);
+}
+
+/** One account's sealed JSON values. Each write replaces one entry whole, or not at all. */
+export function openVault(profileId, key) {
+  const nameOf = (collection, id) => entryName(profileId, collection, id);
+  const open = (name, sealed) => (sealed ? unsealJson(key, sealed, name) : undefined);
+  const read = async (name) => open(name, await storage.get(name));
+  const storageFailed = () => Promise.reject(new CodedError('storage_failed'));
+
+  // Changes run one after another, so that none overwrites what another just wrote.
+  let queue = Promise.resolve();
+  function enqueue(change) {
+    const done = queue.then(change);
+    queue = done.catch(() => {});
+    return done;
+  }
+
+  const write = async (name, value) =>
+    storage.set(name, await sealJson(key, value, name)).catch(storageFailed);
+
+  return {
+    get: (collection, id) => read(nameOf(collection, id)),
+    put: (collection, id, value) => enqueue(() => write(nameOf(collection, id), value)),
+    update: (collection, id, change) =>
+      enqueue(async () =>
+        write(nameOf(collection, id), change(await read(nameOf(collection, id)))),
+      ),
+    remove: (collection, id) =>
+      enqueue(() => storage.remove([nameOf(collection, id)]).catch(storageFailed)),
+    /** A collection's values, in the order of their ids. */
+    async list(collection) {
+      const prefix = nameOf(collection, '');
+      const names = (await storage.keys()).filter((name) => name.startsWith(prefix)).sort();
+      const sealed = await storage.getMany(names);
+      const values = await Promise.all(names.map((name, index) => open(name, sealed[index])));
+      return values.filter((value) => value !== undefined);
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { contactsSlice } from '@/features/Contacts/contactsSlice';
+import { documentsSlice } from '@/features/Documents/documentsSlice';
+import { leaveSession } from '@/features/Session/session';
+import { sessionSlice, walletClosed } from '@/features/Session/sessionSlice';
+import { settingsSlice } from '@/features/Settings/settingsSlice';
+import { relayApi, sessionRejected } from '@/services/relay/relayApi';
+
+const slices = combineSlices(contactsSlice, documentsSlice, relayApi, sessionSlice, settingsSlice);
+
+// What is not named here leaves memory when the wallet locks or signs out.
+const impersonal = ({ settings }) => ({ settings });
+const reducer = (state, action) =>
+  slices(walletClosed.match(action) ? impersonal(state) : state, action);
+
+export function createStore() {
+  const listener = createListenerMiddleware();
+  listener.startListening({
+    actionCreator: sessionRejected,
+    effect: (_, { dispatch }) => dispatch(leaveSession({ rejected: true })),
+  });
+  return configureStore({
+    reducer,
+    // A debugger's action log would keep personal values after the lock.
+    devTools: false,
+    middleware: (defaults) => defaults().prepend(listener.middleware).concat(relayApi.middleware),
+  });
+}
