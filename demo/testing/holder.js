@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { ageOverYears, CodedError, encodePayload, parseRequestLink } from '../../protocol/index.js';
+import { callRelay } from '../../site/http.js';
+import { createDeviceKey } from './deviceKey.js';
+
+/** The fictional holder of ICAO's specimen passport, with a later expiry date. */
+export const SAMPLE_VALUES = Object.freeze({
+  name: 'ANNA MARIA ERIKSSON',
+  givenNames: 'ANNA MARIA',
+  surname: 'ERIKSSON',
+  birthDate: '1974-08-12',
+  sex: 'F',
+  nationality: 'UTO',
+  documentType: 'passport',
+  documentNumber: 'L898902C3',
+  issuingCountry: 'UTO',
+  expiryDate: '2042-04-15',
+});
+
+/**
+ * A scripted holder: it signs up at the relay with a software key and answers requests with
+ * `values` laid over the sample's. It is `self_asserted`, as any key without attestation is.
+ */
+export async function createHolder({
+  relayUrl,
+  values = {},
+  email = `holder-${randomUUID()}@example.org`,
+  password = randomUUID(),
+}) {
+  const key = createDeviceKey();
+  const { devicePublicKey, deviceKeyId } = key;
+  const known = { ...SAMPLE_VALUES, deviceKey: deviceKeyId, ...values };
+  const url = relayUrl.replace(/\/+$/, '');
+  const { token, account } = await callRelay({ url }, 'POST', '/auth/signup', {
+    body: { email, password, devicePublicKey, deviceKeyId },
+  });
+  const relay = { url, bearer: token };
+
+  function valueOf(name, { serverTime }) {
+    if (known[name] !== undefined) return known[name];
+    const years = ageOverYears(name);
+    if (!years) throw new CodedError('field_unavailable', `Give the holder a value for ${name}.`);
+    const birthday = Number(known.birthDate.slice(0, 4)) + years + known.birthDate.slice(4);
+    return birthday <= serverTime.slice(0, 10);
+  }
+
+  /** The request behind a link, as a wallet gets it, with its `id`. */
+  async function open(link) {
+    // The link may carry the relay's public address while the holder uses another.
+    const id = parseRequestLink(link, link.split('/r/')[0].trim());
+    return { id, ...(await callRelay(relay, 'GET', `/requests/${id}`)) };
+  }
+
+  /** `{signedPayload, signature}` for the required fields and the `optional` ones named. */
+  function sign(request, { optional = [] } = {}) {
+    const names = [...request.requestedFields, ...optional];
+    const signedPayload = encodePayload({
+      requestId: request.id,
+      nonce: request.nonce,
+      fields: names.map((name) => ({ name, value: valueOf(name, request) })),
+      deviceKeyId,
+      signedAt: request.serverTime,
+    });
+    return { signedPayload, signature: key.sign(signedPayload) };
+  }
+
+  const send = ({ id }, answer) =>
+    callRelay(relay, 'POST', `/requests/${id}/response`, { body: answer });
+
+  /** Opens, signs and sends. Gives what was sent; throws the relay's code on a refusal. */
+  async function approve(link, choices) {
+    const request = await open(link);
+    const answer = sign(request, choices);
+    await send(request, answer);
+    return answer;
+  }
+
+  return { account, token, password, key, open, sign, send, approve };
+}

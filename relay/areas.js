@@ -1,0 +1,13 @@
+import accounts from './accounts/index.js';
+import contacts from './contacts/index.js';
+import link from './link/index.js';
+import requests from './requests/index.js';
+import sites from './sites/index.js';
+
+/**
+ * An area is `{name, migrations?, createStore?, routes?}`.
+ * - `migrations` from all areas run in the order of their names.
+ * - `createStore({db, keyring, clock})` becomes `stores[name]`; its `purge()` runs regularly.
+ * - `routes` are Fastify plugins, given `{stores, keyring, clock, publicUrl, guards}`.
+ */
+export const AREAS = [accounts, contacts, sites, requests, link];

@@ -1,0 +1,42 @@
+import { generateKeyPairSync } from 'node:crypto';
+import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { CodedError } from '../../protocol/index.js';
+import { randomId, randomSecret } from './tokens.js';
+
+export const newSecrets = () => ({
+  version: 1,
+  masterKey: randomSecret(),
+  signingKey: generateKeyPairSync('ec', {
+    namedCurve: 'P-256',
+    publicKeyEncoding: { format: 'jwk' },
+    privateKeyEncoding: { format: 'jwk' },
+  }).privateKey,
+});
+
+/** Linking a finished file lets two processes start at once and agree on one set of secrets. */
+function createOnce(file) {
+  const draft = `${file}.${randomId()}`;
+  writeFileSync(draft, JSON.stringify(newSecrets()), { mode: 0o600, flush: true });
+  try {
+    linkSync(draft, file);
+  } catch (error) {
+    if (error.code !== 'EEXIST') throw error;
+  } finally {
+    rmSync(draft);
+  }
+}
+
+/** The relay's secrets in `dataDir`, made on first use. */
+export function loadSecrets(dataDir) {
+  const file = join(dataDir, 'secrets.json');
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  if (!existsSync(file)) createOnce(file);
+  const text = readFileSync(file, 'utf8');
+  try {
+    return JSON.parse(text);
+  } catch {
+    // The parser's message would quote the secrets.
+    throw new CodedError('invalid_secrets', `${file} is damaged. Restore it from a backup.`);
+  }
+}

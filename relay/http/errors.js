@@ -1,0 +1,30 @@
+import { CodedError, ERROR_STATUS } from '../../protocol/index.js';
+
+function describeInvalid({ validation: [{ params }], message }) {
+  if (params.additionalProperty) return `Unknown key: ${params.additionalProperty}.`;
+  return params.allowedValues ? `${message}: ${params.allowedValues.join(', ')}.` : `${message}.`;
+}
+
+function asCodedError(error, request) {
+  if (error instanceof CodedError && ERROR_STATUS[error.code]) return error;
+  if (error.validation) return new CodedError('invalid_request', describeInvalid(error));
+  if (error.statusCode === 413) return new CodedError('body_too_large', 'The body is too large.');
+  if (error.statusCode < 500) {
+    return new CodedError('invalid_request', 'Send a well-formed address and application/json.');
+  }
+  request.log.error({ route: request.routeOptions.url, stack: error.stack }, 'request failed');
+  return new CodedError('internal_error', 'The relay failed. Try again.');
+}
+
+/** Sends any error as `{error: {code, message}}`. */
+export function sendError(error, request, reply) {
+  const { code, message, sameResponse, retryAfter } = asCodedError(error, request);
+  if (retryAfter) reply.header('retry-after', retryAfter);
+  reply
+    .code(ERROR_STATUS[code])
+    .header('cache-control', 'no-store')
+    .send({ error: { code, message, sameResponse } });
+}
+
+export const sendNotFound = (request, reply) =>
+  sendError(new CodedError('not_found', 'There is no such route.'), request, reply);

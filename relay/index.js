@@ -1,0 +1,78 @@
+import Fastify, { LogController } from 'fastify';
+import { AREAS } from './areas.js';
+import { createKeyring } from './crypto/keyring.js';
+import { loadSecrets, newSecrets } from './crypto/secrets.js';
+import { apiScope } from './http/api.js';
+import { sendError, sendNotFound } from './http/errors.js';
+import { openDatabase } from './storage/database.js';
+
+const BODY_LIMIT_BYTES = 16 * 1024;
+const RECEIVE_TIMEOUT_MS = 30_000;
+const PURGE_INTERVAL_MS = 10_000;
+
+/** The keyring and every area's store, without a server. */
+export async function openStorage({ dataDir, inMemory = false, clock = Date }) {
+  if (Boolean(dataDir) === inMemory) throw new TypeError('Give either dataDir or inMemory.');
+  const keyring = await createKeyring(inMemory ? newSecrets() : loadSecrets(dataDir));
+  const migrations = Object.assign({}, ...AREAS.map((area) => area.migrations));
+  const db = await openDatabase({ dataDir, migrations });
+  const stores = Object.fromEntries(
+    AREAS.filter((area) => area.createStore).map((area) => [
+      area.name,
+      area.createStore({ db, keyring, clock }),
+    ]),
+  );
+  return { keyring, stores, close: () => db.destroy() };
+}
+
+/**
+ * The relay, as a Fastify instance that is not yet listening. Its headers, limits and error
+ * format apply to its own routes only, so other plugins can be registered beside them.
+ *
+ * Options: `dataDir` or `inMemory`; `publicUrl` (default: the address listened on); `clock`
+ * (`{now()}` in ms); `logger` (Fastify's option); `rateLimitScale`.
+ *
+ * The instance also has `publicUrl()`, `purge()` and `stores`, for example:
+ *   await relay.stores.sites.add({ name, domain, verified })            // {id, apiKey}
+ *   await relay.stores.accounts.findByEmail(email)                      // {id, ...}
+ *   await relay.stores.accounts.setAssurance(accountId, 'attested')
+ *   await relay.stores.contacts.addVerified(accountId, { kind, value })
+ */
+export async function createRelay(options) {
+  const { clock = Date, logger = false, rateLimitScale = 1 } = options;
+  const { keyring, stores, close } = await openStorage(options);
+  const relay = Fastify({
+    logger,
+    // A log of addresses and paths would be a record of who opened which request.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: RECEIVE_TIMEOUT_MS,
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+    ajv: { customOptions: { removeAdditional: false, coerceTypes: false, allowUnionTypes: true } },
+  });
+
+  let origin = options.publicUrl?.replace(/\/+$/, '');
+  const publicUrl = () => (origin ??= relay.listeningOrigin);
+
+  async function purge() {
+    for (const store of Object.values(stores)) await store.purge?.();
+  }
+  await purge();
+  const purgeTimer = setInterval(
+    () => purge().catch((err) => relay.log.error({ err }, 'purge failed')),
+    PURGE_INTERVAL_MS,
+  ).unref();
+
+  relay.decorate('stores', stores).decorate('publicUrl', publicUrl).decorate('purge', purge);
+  relay.addHook('onClose', async () => {
+    clearInterval(purgeTimer);
+    await close();
+  });
+  relay.setNotFoundHandler(sendNotFound);
+  relay.register(apiScope, {
+    areas: AREAS,
+    context: { stores, keyring, clock, publicUrl, rateLimitScale },
+  });
+  return relay;
+}

@@ -1,0 +1,58 @@
+import { CodedError, PAYLOAD_MAX_LENGTH } from '../../protocol/index.js';
+import { seal } from '../crypto/sealing.js';
+import { isoTime, object, text } from '../http/schema.js';
+import { verifyAnswer } from './answer.js';
+import { resultToken } from './result.js';
+import { SHOWN_REQUEST } from './terms.js';
+
+const params = object({ id: text() });
+const OPEN = { params, response: { 200: SHOWN_REQUEST } };
+const ANSWER = {
+  params,
+  body: object({ signedPayload: text(PAYLOAD_MAX_LENGTH), signature: text(200) }),
+  response: { 200: object({ status: text() }) },
+};
+
+/** Why a request takes no answer. `answerHash` is that of the answer being tried, if any. */
+function closedError(request, answerHash) {
+  if (request.answerHash) {
+    const details = request.answerHash === answerHash ? { sameResponse: true } : {};
+    return new CodedError('already_answered', 'This request has been answered.', details);
+  }
+  return request.status === 'withdrawn'
+    ? new CodedError('request_withdrawn', 'The site has withdrawn this request.')
+    : new CodedError('request_expired', 'This request has expired.');
+}
+
+export async function holderRoutes(api, context) {
+  const { stores, keyring, clock, guards } = context;
+  const { requests, contacts } = stores;
+  const onRequest = guards.holder;
+
+  api.get('/requests/:id', { schema: OPEN, onRequest }, async ({ params }) => {
+    const request = await requests.get(params.id);
+    if (request.status !== 'pending') throw closedError(request);
+    return {
+      ...request.terms,
+      expiresAt: isoTime(request.expiresAt),
+      serverTime: isoTime(clock.now()),
+    };
+  });
+
+  api.post('/requests/:id/response', { schema: ANSWER, onRequest }, async (call) => {
+    const { account, body: answer } = call;
+    const request = await requests.get(call.params.id);
+    // The signature is random and is not kept, so even the relay's secrets cannot test a guess.
+    const { signedPayload, signature } = answer;
+    const answerHash = keyring.keyedHash('answer', account.id, signedPayload, signature);
+    if (request.status !== 'pending') throw closedError(request, answerHash);
+
+    const fields = await verifyAnswer(answer, { request, account, contacts });
+    const token = resultToken({ request, account, answer, fields }, context);
+    const sealedResult = seal(request.sealingKey, token);
+    if (!(await requests.claim(request.id, { sealedResult, answerHash }))) {
+      throw closedError(await requests.get(request.id), answerHash);
+    }
+    return { status: 'accepted' };
+  });
+}

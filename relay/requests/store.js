@@ -1,0 +1,87 @@
+import { CodedError, REQUEST_ID } from '../../protocol/index.js';
+import { prepareChange, prepareRow } from '../storage/prepare.js';
+import { createWaiters } from './waiters.js';
+
+/** How long a request is kept after its answer or its expiry. */
+export const RETENTION_MS = 10 * 60_000;
+
+export const noSuchRequest = () => new CodedError('not_found', 'There is no such request.');
+
+export function createRequestStore({ db, clock }) {
+  const waiters = createWaiters();
+  const insert = prepareChange(db, ($) =>
+    db.insertInto('requests').values({
+      id: $.id,
+      siteId: $.siteId,
+      terms: $.terms,
+      ticketHash: $.ticketHash,
+      sealingKey: $.sealingKey,
+      state: 'pending',
+      expiresAt: $.expiresAt,
+      purgeAt: $.purgeAt,
+    }),
+  );
+  const select = prepareRow(db, ($) =>
+    db.selectFrom('requests').selectAll().where('id', '=', $.id).where('purgeAt', '>', $.now),
+  );
+  const updatePending = (changes) =>
+    prepareChange(db, ($) =>
+      db
+        .updateTable('requests')
+        .set(changes($))
+        .where('id', '=', $.id)
+        .where('state', '=', 'pending')
+        .where('expiresAt', '>', $.now),
+    );
+  const markAnswered = updatePending(({ sealedResult, answerHash, purgeAt }) => ({
+    state: 'answered',
+    sealedResult,
+    answerHash,
+    purgeAt,
+  }));
+  const markWithdrawn = updatePending(() => ({ state: 'withdrawn' }));
+  const markErased = prepareChange(db, ($) =>
+    db
+      .updateTable('requests')
+      .set({ state: 'erased', sealedResult: null })
+      .where('id', '=', $.id)
+      .where('state', '=', 'answered'),
+  );
+
+  return {
+    waiters,
+
+    add: ({ terms, ...request }) =>
+      insert({
+        ...request,
+        terms: JSON.stringify(terms),
+        purgeAt: request.expiresAt + RETENTION_MS,
+      }),
+
+    /** The request with its `status` now. Throws `not_found`, also when it is due for purging. */
+    async get(id) {
+      const now = clock.now();
+      const row = REQUEST_ID.test(id) && (await select({ id, now }));
+      if (!row) throw noSuchRequest();
+      const status = row.state === 'pending' && row.expiresAt <= now ? 'expired' : row.state;
+      return { ...row, status, terms: JSON.parse(row.terms) };
+    },
+
+    /** Stores the answer if the request is still open. Of many at once, exactly one gets true. */
+    async claim(id, { sealedResult, answerHash }) {
+      const now = clock.now();
+      const purgeAt = now + RETENTION_MS;
+      const claimed = await markAnswered({ id, now, sealedResult, answerHash, purgeAt });
+      if (claimed) waiters.wake(id);
+      return claimed;
+    },
+
+    /** In this order, an answer that arrives between the two updates is erased too. */
+    async withdrawOrErase(id) {
+      if (await markWithdrawn({ id, now: clock.now() })) waiters.wake(id);
+      else await markErased({ id });
+    },
+
+    purge: () => db.deleteFrom('requests').where('purgeAt', '<=', clock.now()).execute(),
+  };
+}

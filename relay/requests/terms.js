@@ -1,0 +1,80 @@
+import {
+  CodedError,
+  DOCUMENT_TYPES,
+  fieldListProblem,
+  hasUnsafeCharacters,
+  MODES,
+  plainLine,
+} from '../../protocol/index.js';
+import { randomId } from '../crypto/tokens.js';
+import * as schema from '../http/schema.js';
+
+const { boolean, integer, list, object, oneOf, orNull, text, withDefault } = schema;
+
+const FIELD_LIST = withDefault(list(text(64), { maxItems: 32 }), []);
+const ASKED = { mode: oneOf(MODES), purpose: text(200) };
+const OPTIONS = {
+  requestedFields: FIELD_LIST,
+  optionalFields: FIELD_LIST,
+  documentTypes: withDefault(
+    orNull(list(oneOf(DOCUMENT_TYPES), { minItems: 1, maxItems: 3, uniqueItems: true })),
+    null,
+  ),
+  requireFaceMatch: withDefault(boolean, true),
+  acceptUnattested: withDefault(boolean, false),
+  retentionDays: withDefault(orNull(integer(0, 36_500)), null),
+  returnUrl: withDefault(orNull(text(2000)), null),
+};
+
+/** What a site may send to make a request. */
+export const NEW_REQUEST = object(ASKED, {
+  ...OPTIONS,
+  ttlSeconds: withDefault(integer(1, 600), 300),
+});
+
+/** What a holder is shown. */
+export const SHOWN_REQUEST = object({
+  requesterId: text(),
+  requesterName: text(),
+  requesterDomain: text(),
+  requesterVerified: boolean,
+  ...ASKED,
+  ...OPTIONS,
+  nonce: text(),
+  expiresAt: text(),
+  serverTime: text(),
+});
+
+function checkReturnUrl(address, { domain, verified }) {
+  if (!verified) {
+    throw new CodedError('invalid_return_url', 'Only a verified site may give a returnUrl.');
+  }
+  const url = URL.parse(address);
+  const isOwn = url?.protocol === 'https:' && `.${url.hostname}`.endsWith(`.${domain}`);
+  if (!isOwn || url.username || url.password || hasUnsafeCharacters(address)) {
+    throw new CodedError('invalid_return_url', `returnUrl must be an https address on ${domain}.`);
+  }
+  // The parsed form, so that a phone's parser cannot read another host into it.
+  return url.href;
+}
+
+/** The terms of a new request: who asks, and for what. Throws if they are not allowed. */
+export function termsOf(asked, site) {
+  if (!plainLine(asked.purpose) || hasUnsafeCharacters(asked.purpose)) {
+    throw new CodedError(
+      'invalid_request',
+      'purpose must be one line of text, with no control or direction-override characters.',
+    );
+  }
+  const problem = fieldListProblem(asked);
+  if (problem) throw new CodedError('invalid_fields', problem);
+  return {
+    ...asked,
+    requesterId: site.id,
+    requesterName: site.name,
+    requesterDomain: site.domain,
+    requesterVerified: site.verified,
+    returnUrl: asked.returnUrl === null ? null : checkReturnUrl(asked.returnUrl, site),
+    nonce: randomId(),
+  };
+}
