@@ -1,0 +1,61 @@
+import { bytesToNumberBE, concatBytes, equalBytes } from '@noble/curves/utils.js';
+import { sha1 } from '@noble/hashes/legacy.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { xor } from '../crypto/bytes.js';
+import { tripleDesCipher } from '../crypto/tripleDes.js';
+import { withCheckDigit } from '../data/mrz.js';
+import { ensure } from '../errors.js';
+import { INSTRUCTION, STATUS } from '../transport/apdu.js';
+import { secureChannel } from '../transport/secureMessaging.js';
+
+export const NONCE_LENGTH = 8;
+export const KEY_LENGTH = 16;
+const TOKEN_LENGTH = 2 * NONCE_LENGTH + KEY_LENGTH;
+// How chips that offer only PACE answer. It is no typing mistake.
+const NO_BAC = [STATUS.keyNotFound, STATUS.unknownInstruction, STATUS.conditionsNotMet];
+
+/** The text that BAC and PACE keys derive from. Dates are `YYMMDD`. */
+export const mrzInformation = ({ documentNumber, dateOfBirth, dateOfExpiry }) =>
+  [documentNumber.padEnd(9, '<'), dateOfBirth, dateOfExpiry].map(withCheckDigit).join('');
+
+export const accessCipher = (key) =>
+  tripleDesCipher(sha1(utf8ToBytes(mrzInformation(key))).subarray(0, KEY_LENGTH));
+
+/** Each side sends its own nonce, the other's, and its half of the session secret. */
+export function sealToken(cipher, own, otherNonce) {
+  const encrypted = cipher.encrypt(concatBytes(own.nonce, otherNonce, own.secret));
+  return concatBytes(encrypted, cipher.mac(encrypted));
+}
+
+/** The other side's `{nonce, secret}`, or null unless it knows the key and echoes our nonce. */
+export function openToken(cipher, token, ownNonce) {
+  const encrypted = token.subarray(0, TOKEN_LENGTH);
+  if (!equalBytes(token.subarray(TOKEN_LENGTH), cipher.mac(encrypted))) return null;
+  const plain = cipher.decrypt(encrypted);
+  if (!equalBytes(plain.subarray(NONCE_LENGTH, -KEY_LENGTH), ownNonce)) return null;
+  return { nonce: plain.subarray(0, NONCE_LENGTH), secret: plain.subarray(-KEY_LENGTH) };
+}
+
+/** The session's cipher and first counter. */
+export const sessionKeys = (chip, reader) => [
+  tripleDesCipher(xor(chip.secret, reader.secret)),
+  bytesToNumberBE(concatBytes(chip.nonce.subarray(4), reader.nonce.subarray(4))),
+];
+
+/** Basic Access Control (Doc 9303-11 section 4.3). Returns the secure channel that it opens. */
+export async function openWithBac(send, key, randomBytes) {
+  const challenge = await send({ ins: INSTRUCTION.getChallenge, le: NONCE_LENGTH });
+  ensure(challenge.status === STATUS.ok, 'chip_unsupported');
+  ensure(challenge.data.length === NONCE_LENGTH);
+
+  const cipher = accessCipher(key);
+  const reader = { nonce: randomBytes(NONCE_LENGTH), secret: randomBytes(KEY_LENGTH) };
+  const data = sealToken(cipher, reader, challenge.data);
+  const reply = await send({ ins: INSTRUCTION.externalAuthenticate, data, le: data.length });
+  ensure(!NO_BAC.includes(reply.status), 'chip_unsupported');
+  ensure(reply.status === STATUS.ok, 'wrong_key');
+
+  const chip = openToken(cipher, reply.data, reader.nonce);
+  ensure(chip && equalBytes(chip.nonce, challenge.data));
+  return secureChannel(send, ...sessionKeys(chip, reader));
+}

@@ -1,0 +1,1 @@
+export const xor = (a, b) => a.map((byte, index) => byte ^ b[index]);

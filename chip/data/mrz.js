@@ -1,0 +1,50 @@
+import { parse } from 'mrz';
+import { cleanTyped } from '../../protocol/text.js';
+import { ensure } from '../errors.js';
+
+const TYPED_MAX_LENGTH = 1000;
+const LINE_BY_LENGTH = { 90: /.{30}/g, 72: /.{36}/g, 88: /.{44}/g };
+const WEIGHTS = [7, 3, 1];
+
+/** Doc 9303-3 section 4.9. */
+export function withCheckDigit(text) {
+  const values = [...text].map((character) => (character === '<' ? 0 : parseInt(character, 36)));
+  const sum = values.reduce((total, value, index) => total + value * WEIGHTS[index % 3], 0);
+  return `${text}${sum % 10}`;
+}
+
+const words = (text) => text.replace(/<+/g, ' ').trim();
+// Germany writes `D` for itself.
+const country = (text) => (text === 'D<<' ? 'DEU' : words(text));
+
+/** The fields of a zone without line breaks. Countries are alpha-3 and dates `YYMMDD`. */
+export function readZone(zone) {
+  ensure(/^[ACIP][A-Z0-9<]+$/.test(zone) && LINE_BY_LENGTH[zone.length], 'mrz_invalid');
+  const { format, details } = parse(zone.match(LINE_BY_LENGTH[zone.length]));
+  ensure(format.startsWith('TD'), 'mrz_invalid');
+  const detail = (name) => details.find(({ field }) => field === name);
+  // Raw text, as the library drops state codes it does not know and repeats a name with no `<<`.
+  const raw = (name) => detail(name).ranges[0].raw;
+  const [surname, ...givenNames] = raw('lastName').split('<<');
+  return {
+    format,
+    documentCode: words(raw('documentCode')),
+    issuingCountry: country(raw('issuingState')),
+    documentNumber: detail('documentNumber').value,
+    surname: words(surname),
+    givenNames: words(givenNames.join('<')),
+    nationality: country(raw('nationality')),
+    dateOfBirth: raw('birthDate'),
+    sex: raw('sex'),
+    dateOfExpiry: raw('expirationDate'),
+    checkDigitsValid: details.every(({ field, valid }) => valid || !field?.endsWith('CheckDigit')),
+  };
+}
+
+/** A zone as typed or pasted, with or without line breaks. */
+export function parseMrz(text) {
+  ensure(typeof text === 'string' && text.length <= TYPED_MAX_LENGTH, 'mrz_invalid');
+  const zone = readZone(cleanTyped(text).replace(/\s/g, '').toUpperCase());
+  ensure(zone.checkDigitsValid, 'mrz_check_digit');
+  return zone;
+}

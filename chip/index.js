@@ -1,0 +1,5 @@
+export { parseTypedKey } from './access/typedKey.js';
+export { checkDocument } from './checkDocument.js';
+export { parseMrz } from './data/mrz.js';
+export { verifySecurityObject } from './passive/verifySecurityObject.js';
+export { READ_STEPS, readChip } from './readChip.js';

@@ -1,0 +1,48 @@
+import { parseAlgorithm } from '../crypto/signature.js';
+import { parser } from '../errors.js';
+import { bitsOf, decodeTlv, findTag, oidOf } from '../tlv.js';
+
+const COUNTRY = '2.5.4.6';
+const SUBJECT_KEY_ID = '2.5.29.14';
+const AUTHORITY_KEY_ID = '2.5.29.35';
+
+/** The last part of the `SEQUENCE {identifier, ...}` that has this identifier. */
+export function valueByOid(entries, oid) {
+  const parts = entries.find(({ children }) => oidOf(children[0]) === oid)?.children;
+  return parts?.[parts.length - 1];
+}
+
+function countryOf(name) {
+  const attributes = name.children.flatMap(({ children }) => children);
+  // Some authorities write their country in lower case.
+  return valueByOid(attributes, COUNTRY)?.block.getValue().toUpperCase();
+}
+
+/** What passive authentication needs of an X.509 certificate. Real ones often break the profile. */
+export const parseCertificate = parser((bytes) => {
+  const [body, algorithm, signature] = decodeTlv(bytes).children;
+  const fields = body.children.filter(({ tag }) => tag !== 0xa0);
+  const [serialNumber, , issuer, validity, subject, keyInfo] = fields;
+  const [notBefore, notAfter] = validity.children.map(({ block }) => block.toDate());
+  const extensions = findTag(fields, 0xa3)?.children[0].children ?? [];
+  const extension = (oid) => {
+    const wrapped = valueByOid(extensions, oid);
+    return wrapped && decodeTlv(wrapped.value);
+  };
+  return {
+    serialNumber: serialNumber.value,
+    issuer: issuer.bytes,
+    subject: subject.bytes,
+    country: countryOf(subject),
+    notBefore,
+    notAfter,
+    keyId: extension(SUBJECT_KEY_ID)?.value,
+    issuerKeyId: findTag(extension(AUTHORITY_KEY_ID)?.children ?? [], 0x80)?.value,
+    publicKey: { ...parseAlgorithm(keyInfo.children[0]), bytes: bitsOf(keyInfo.children[1]) },
+    signed: {
+      algorithm: parseAlgorithm(algorithm),
+      message: body.bytes,
+      signature: bitsOf(signature),
+    },
+  };
+});

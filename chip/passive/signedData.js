@@ -1,0 +1,51 @@
+import { concatBytes, equalBytes } from '@noble/curves/utils.js';
+import { digestFor } from '../crypto/hashes.js';
+import { parseAlgorithm, verifySignature } from '../crypto/signature.js';
+import { ensure } from '../errors.js';
+import { findTag, octetsOf, oidOf, TAG } from '../tlv.js';
+import { parseCertificate, valueByOid } from './certificate.js';
+
+export const CMS = Object.freeze({
+  signedData: '1.2.840.113549.1.7.2',
+  contentType: '1.2.840.113549.1.9.3',
+  messageDigest: '1.2.840.113549.1.9.4',
+});
+
+// By serial number alone: Malaysia's issuer name differs from the one in its certificate.
+const isNamedBy = (identifier, { serialNumber, keyId }) =>
+  identifier.tag === TAG.sequence
+    ? equalBytes(identifier.children[1].value, serialNumber)
+    : keyId && equalBytes(identifier.value, keyId);
+
+/**
+ * Opens an RFC 5652 ContentInfo. `intact` says that the enclosed `signer` certificate signed the
+ * content; whether to trust that signer is for the caller to find out.
+ */
+export function openSignedData({ children: [type, wrapper] }) {
+  ensure(oidOf(type) === CMS.signedData);
+  const [, , encapsulated, ...rest] = wrapper.children[0].children;
+  const contentType = oidOf(encapsulated.children[0]);
+  const content = octetsOf(encapsulated.children[1].children[0]);
+
+  const [signerInfo] = findTag(rest, TAG.set).children;
+  const [, identifier, digestAlgorithm, attributes, algorithm, signature] = signerInfo.children;
+  ensure(attributes.tag === 0xa0);
+  const signer = findTag(rest, 0xa0)
+    .children.map(({ bytes }) => parseCertificate(bytes))
+    .find((certificate) => isNamedBy(identifier, certificate));
+  ensure(signer);
+
+  const digestOid = parseAlgorithm(digestAlgorithm).oid;
+  const attribute = (oid) => valueByOid(attributes.children, oid).children[0];
+  const intact =
+    oidOf(attribute(CMS.contentType)) === contentType &&
+    equalBytes(attribute(CMS.messageDigest).value, digestFor(digestOid).hash(content)) &&
+    verifySignature(signer.publicKey, {
+      algorithm: parseAlgorithm(algorithm),
+      digestOid,
+      // The attributes are signed as a SET, not under the tag that they travel with.
+      message: concatBytes(Uint8Array.of(TAG.set), attributes.bytes.subarray(1)),
+      signature: octetsOf(signature),
+    });
+  return { contentType, content, signer, intact };
+}

@@ -1,0 +1,17 @@
+const STATUS_BY_REASON = Object.freeze({
+  verified: 'passed',
+  unknown_issuer: 'unsupported',
+  unknown_algorithm: 'unsupported',
+  copy_check_unavailable: 'unsupported',
+  malformed: 'failed',
+  bad_signature: 'failed',
+  signer_not_valid: 'failed',
+  data_changed: 'failed',
+  wrong_country: 'failed',
+});
+
+export const verdict = (reason, details) => ({
+  status: STATUS_BY_REASON[reason],
+  reason,
+  ...details,
+});

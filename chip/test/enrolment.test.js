@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import { createHash, X509Certificate } from 'node:crypto';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { specimenContents } from '../../demo/chip/index.js';
+import { signSecurityObject } from '../../demo/specimens/authority.js';
+import { demoSpecimens, makeSpecimen, signSpecimen } from '../../demo/specimens/index.js';
+import { needsSharedData, sharedJson } from '../../test/support/sharedData.js';
+import { checkDocument } from '../index.js';
+import { bytes, hex, NOW, SEEDED, testAuthority, withFlippedBit } from './support.js';
+
+const { authority, trustAnchors, enrol } = await testAuthority();
+const specimen = makeSpecimen(authority, { expiryDate: '2034-04-15' });
+const { sod, dg1, dg2 } = specimenContents(specimen).files;
+
+async function outcome(options) {
+  const { chipAuth, reason } = await enrol(specimen, options);
+  return `${chipAuth}: ${reason}`;
+}
+const fieldsOf = async (holder, options) =>
+  (await enrol(makeSpecimen(authority, holder), options)).fields;
+
+test("the BSI specimen's data groups, signed again, pass", needsSharedData, async () => {
+  const { files, expected } = sharedJson('chip/specimen-bsi-2013.json');
+  const signed = signSpecimen(authority, { dg1: bytes(files.dg1), dg2: bytes(files.dg2) });
+  const { chipAuth, fields, photo } = await enrol(signed);
+  assert.equal(chipAuth, 'passed');
+  assert.deepEqual(fields, {
+    type: 'passport',
+    issuingCountry: 'DEU',
+    documentNumber: 'C11T002JM',
+    givenNames: 'ERIKA',
+    surname: 'MUSTERMANN',
+    birthDate: '1996-08-12',
+    sex: 'F',
+    nationality: 'DEU',
+    expiryDate: '2023-10-31',
+  });
+  assert.equal(photo.format, 'jpeg2000');
+  assert.equal(hex(createHash('sha256').update(photo.bytes).digest()), expected.face.sha256);
+});
+
+test("the demo's specimens pass, apart from the tampered one", async () => {
+  for (const each of demoSpecimens(authority)) {
+    const { chipAuth, photo } = await enrol(each);
+    assert.equal(chipAuth, each.id === 'tampered' ? 'failed' : 'passed');
+    assert.equal(photo.format, 'jpeg');
+  }
+});
+
+test("Node's own X.509 code accepts the test authority's chain", () => {
+  const [anchor, signer] = [authority.UT.anchor, authority.UT.signer].map(
+    (text) => new X509Certificate(Buffer.from(text, 'base64')),
+  );
+  assert.ok(anchor.ca && signer.checkIssued(anchor) && signer.verify(anchor.publicKey));
+});
+
+test('a changed data group fails, whether or not the issuer is known', async () => {
+  for (const files of [{ dg1: withFlippedBit(dg1, 12) }, { dg2: withFlippedBit(dg2, 900) }]) {
+    assert.equal(await outcome({ files }), 'failed: data_changed');
+    assert.equal(await outcome({ files, trustAnchors: [] }), 'failed: data_changed');
+  }
+});
+
+test('a changed signature, on the security object or on its signer, fails', async () => {
+  const signer = Buffer.from(authority.UT.signer, 'base64');
+  for (const end of [sod.length, Buffer.from(sod).indexOf(signer) + signer.length]) {
+    const files = { sod: withFlippedBit(sod, end - 1) };
+    assert.equal(await outcome({ files }), 'failed: bad_signature');
+  }
+});
+
+test('another authority of the same name is unknown', async () => {
+  const { trustAnchors } = await testAuthority();
+  assert.equal(await outcome({ trustAnchors }), 'unsupported: unknown_issuer');
+});
+
+test('what the security object lists, and who signed it, decide the result', async () => {
+  const signedAs = (country, groups) =>
+    outcome({ files: { sod: signSecurityObject(authority, country, groups) } });
+  assert.equal(await signedAs('UT', { dg1, dg2 }), 'passed: verified');
+  assert.equal(await signedAs('DE', { dg1, dg2 }), 'failed: wrong_country');
+  assert.equal(await signedAs('UT', { dg1 }), 'failed: data_changed');
+  for (const group of ['dg14', 'dg15']) {
+    const groups = { dg1, dg2, [group]: bytes('00') };
+    assert.equal(await signedAs('UT', groups), 'unsupported: copy_check_unavailable');
+  }
+});
+
+test('what the document lacks is not made up', async () => {
+  const surname = 'A'.repeat(39);
+  const fields = await fieldsOf({ surname, givenNames: '', birthDate: '1974-XX-XX', sex: 'X' });
+  assert.deepEqual(
+    [fields.surname, fields.givenNames, fields.birthDate, fields.sex],
+    [surname, null, '1974-XX-XX', 'X'],
+  );
+});
+
+test('a birth date is never in the future, and a typed century cannot add years', async () => {
+  const birthDate = async (date, options) =>
+    (await fieldsOf({ birthDate: date }, options)).birthDate;
+  assert.equal(await birthDate('2026-06-01'), '2026-06-01');
+  assert.equal(await birthDate('1926-06-02'), '1926-06-02');
+  assert.equal(await birthDate('2015-03-04', { birthYear: '2015' }), '2015-03-04');
+  assert.equal(await birthDate('2015-03-04', { birthYear: '1915' }), 'XXXX-03-04');
+});
+
+test('no changed bit in a data group passes, and each refusal has a code', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom('dg1', 'dg2'),
+      fc.nat(92),
+      fc.nat(7),
+      async (name, at, bit) => {
+        const files = { sod, dg1, dg2 };
+        files[name] = withFlippedBit(files[name], at, bit);
+        await checkDocument({ files }, { trustAnchors, now: NOW }).then(
+          ({ chipAuth }) => assert.equal(chipAuth, 'failed'),
+          (error) => assert.equal(error.name, 'CodedError'),
+        );
+      },
+    ),
+    SEEDED,
+  ));
