@@ -9,7 +9,10 @@ const EXPIRY_MAX_YEARS_AHEAD = 50;
 export const parseDg1 = parser((bytes) => {
   const file = decodeTlv(bytes);
   ensure(file.tag === DG1_TAG.file);
-  return readZone(String.fromCharCode(...findTag(file.children, DG1_TAG.zone).value));
+  return readZone(
+    String.fromCharCode(...findTag(file.children, DG1_TAG.zone).value),
+    'chip_data_invalid',
+  );
 });
 
 /** `YYMMDD` as the last such date up to `latest`, with X for each unknown digit. */

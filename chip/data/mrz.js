@@ -18,10 +18,10 @@ const words = (text) => text.replace(/<+/g, ' ').trim();
 const country = (text) => (text === 'D<<' ? 'DEU' : words(text));
 
 /** The fields of a zone without line breaks. Countries are alpha-3 and dates `YYMMDD`. */
-export function readZone(zone) {
-  ensure(/^[ACIP][A-Z0-9<]+$/.test(zone) && LINE_BY_LENGTH[zone.length], 'mrz_invalid');
+export function readZone(zone, errorCode = 'mrz_invalid') {
+  ensure(/^[ACIP][A-Z0-9<]+$/.test(zone) && LINE_BY_LENGTH[zone.length], errorCode);
   const { format, details } = parse(zone.match(LINE_BY_LENGTH[zone.length]));
-  ensure(format.startsWith('TD'), 'mrz_invalid');
+  ensure(format.startsWith('TD'), errorCode);
   const detail = (name) => details.find(({ field }) => field === name);
   // Raw text, as the library drops state codes it does not know and repeats a name with no `<<`.
   const raw = (name) => detail(name).ranges[0].raw;

@@ -1,1 +1,3 @@
-export const documentScreens = {};
+import AddDocument from './AddDocument';
+
+export const documentScreens = { AddDocument };
