@@ -5,7 +5,7 @@ import { ROOT, say } from '../lib/shell.js';
 
 const SHARED = {
   inputs: ['package-lock.json', 'protocol', 'chip', 'demo'],
-  except: ['demo/command.js', 'demo/server.js', 'demo/site', 'demo/testing'],
+  except: ['demo/command.js', 'demo/server', 'demo/site', 'demo/testing'],
 };
 
 // The step `name` is the default export of ./<name>.js, and writes build/<name>/.

@@ -1,0 +1,19 @@
+import { resolve } from 'node:path';
+import { CodedError } from '../protocol/index.js';
+import { readSettings } from '../relay/settings.js';
+import { createDemo } from './server/index.js';
+
+/** `idv demo` */
+export async function runDemo() {
+  const { host, port, ...options } = readSettings();
+  const demo = await createDemo({ ...options, logger: { level: 'error' } });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => demo.close());
+  try {
+    await demo.listen({ host, port });
+  } catch (error) {
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new CodedError('port_in_use', `Port ${port} is in use. Choose another with PORT.`);
+  }
+  console.log(`\nThe ID Wallet demo is at ${demo.publicUrl()}/`);
+  console.log(`Its data is in ${resolve(options.dataDir)}. Ctrl-C stops it.`);
+}

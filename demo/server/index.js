@@ -1,0 +1,47 @@
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createRelay } from '../../relay/index.js';
+import { createSite } from '../../site/index.js';
+import { rentalSite } from '../site/index.js';
+import { RENT_A_CAR } from '../site/offers.js';
+import { browserWallet } from './wallet.js';
+
+const PAGES = ['/', '/wallet/'];
+const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
+
+/** The same site on every start, so that it goes on recognising the holders who logged in. */
+async function siteCredentials(sites, dataDir) {
+  const file = join(dataDir, 'demo-site.json');
+  const saved = existsSync(file) && JSON.parse(readFileSync(file, 'utf8'));
+  if (saved && (await sites.findByApiKey(saved.apiKey))) return saved;
+  const { id: siteId, apiKey } = await sites.add(RENT_A_CAR);
+  writeFileSync(file, JSON.stringify({ siteId, apiKey }), { mode: 0o600 });
+  return { siteId, apiKey };
+}
+
+/** The relay with the car-rental site and the browser wallet beside it, not yet listening. */
+export async function createDemo(options) {
+  const relay = await createRelay(options);
+  const credentials = await siteCredentials(relay.stores.sites, options.dataDir);
+  let client;
+  const site = () =>
+    (client ??= createSite({
+      ...credentials,
+      relayUrl: relay.listeningOrigin,
+      issuer: relay.publicUrl(),
+      clock: options.clock,
+    }));
+
+  // To a browser, localhost and 127.0.0.1 are two origins: the wallet would have two vaults, and
+  // would refuse the relay's links at one of them.
+  relay.addHook('onRequest', async ({ url, hostname }, reply) => {
+    const home = new URL(relay.publicUrl());
+    const byOtherName = hostname !== home.hostname && LOOPBACK.includes(hostname);
+    if (byOtherName && PAGES.includes(url.split('?')[0])) return reply.redirect(home.origin + url);
+  });
+  // The page's wait for a result would otherwise hold up Ctrl-C.
+  relay.addHook('preClose', async () => relay.server.closeAllConnections());
+
+  relay.register(browserWallet).register(rentalSite, { site });
+  return relay;
+}

@@ -1,0 +1,27 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import fastifyStatic from '@fastify/static';
+
+const built = (path) => fileURLToPath(new URL(`../../build/${path}`, import.meta.url));
+
+/** Serves the browser wallet and its specimens. The wallet takes this origin for its relay. */
+export async function browserWallet(app) {
+  if (!existsSync(built('wallet/index.html'))) {
+    throw new Error('The browser wallet is not built. Run `npm run build`.');
+  }
+  await app.register(fastifyStatic, {
+    root: built('wallet'),
+    prefix: '/wallet',
+    redirect: true,
+    decorateReply: false,
+  });
+  await app.register(fastifyStatic, {
+    root: built('specimens'),
+    prefix: '/specimens/',
+    allowedPath: (path) => ['/documents.json', '/anchors.json'].includes(path),
+    // A specimen stands for a paper document, so the browser keeps no copy of it.
+    cacheControl: false,
+    setHeaders: (reply) => reply.header('cache-control', 'no-store'),
+    decorateReply: false,
+  });
+}

@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { join } from 'node:path';
+import { chromium } from 'playwright-core';
+import { findChromium } from '../../scripts/lib/chromium.js';
+import { cameraFlags, filmQrCodes } from './fakeCamera.js';
+import { atEnd } from './scope.js';
+import { temporaryFolder } from './temporaryFolder.js';
+
+const PHONE = { width: 390, height: 844 };
+// Generous, because it only bounds a failure: a passing test never waits this long.
+const PATIENCE_MS = 30_000;
+const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost';
+
+/**
+ * Starts Chromium on a profile of its own, for the length of test `t`. The test fails if a page
+ * throws or asks for anything outside `origins`. Other options are Playwright's, for a context.
+ */
+export async function openBrowser(t, { origins, profile = temporaryFolder(), ...options }) {
+  const film = join(temporaryFolder(), 'camera.y4m');
+  filmQrCodes(film, ['']);
+  const context = await chromium.launchPersistentContext(profile, {
+    executablePath: findChromium(),
+    args: [LOOPBACK_ONLY, '--disable-gpu', '--disable-quic', ...cameraFlags(film)],
+    viewport: PHONE,
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    permissions: ['camera'],
+    ...options,
+  });
+  context.setDefaultTimeout(PATIENCE_MS);
+
+  const requests = [];
+  const faults = [];
+  context.on('weberror', (event) => faults.push(`Page error: ${event.error().stack}`));
+  context.on('request', (request) => {
+    const url = new URL(request.url());
+    if (['data:', 'blob:'].includes(url.protocol)) return;
+    if (!origins.includes(url.origin)) faults.push(`Request to another origin: ${url}`);
+    const body = request.postData();
+    requests.push({ method: request.method(), url: url.href, path: url.pathname, body });
+  });
+  atEnd(t, async () => {
+    await context.close();
+    assert.deepEqual(faults, []);
+  });
+
+  return {
+    context,
+    page: context.pages()[0],
+    profile,
+    /** Everything that left the browser, in order, as `{method, url, path, body}`. */
+    requests,
+    /** Puts QR codes before the camera. Call it before the scanner opens. */
+    showToCamera: (...texts) => filmQrCodes(film, texts),
+  };
+}
