@@ -1,5 +1,5 @@
 import { CodedError } from '@protocol';
-import axios from 'axios';
+import axios, { isCancel } from 'axios';
 import { relayUrl } from './relayUrl';
 
 /** A file that the demo's set-up made. Fetching it keeps test data out of every bundle. */
@@ -7,6 +7,6 @@ export async function fetchSpecimenFile(name, signal) {
   try {
     return (await axios.get(`${relayUrl}/specimens/${name}`, { timeout: 15000, signal })).data;
   } catch (error) {
-    throw new CodedError(axios.isCancel(error) ? 'cancelled' : 'offline');
+    throw new CodedError(isCancel(error) ? 'cancelled' : 'offline');
   }
 }

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '@/components/Button';
 import ErrorNotice from '@/components/ErrorNotice';
@@ -17,13 +17,13 @@ const STAGES = ['details', 'reading', 'result'];
 export default function AddDocument({ navigation }) {
   const { t } = useLocale();
   const enrolment = useEnrolment();
-  const inputs = useRef({});
+  const [inputs] = useState(() => new Map());
   const stage = enrolment.result ? 'result' : enrolment.busy ? 'reading' : 'details';
 
-  const focus = (name) => inputs.current[name]?.focus();
+  const focus = (name) => inputs.get(name)?.focus();
   const submit = () => focus(enrolment.submit());
   const field = (name, next) => ({
-    ref: (input) => void (inputs.current[name] = input),
+    ref: (input) => void inputs.set(name, input),
     label: t(`enrolment.fields.${name}`),
     hint: t(`enrolment.hints.${name}`),
     error: enrolment.problems[name] && t(`enrolment.problems.${enrolment.problems[name]}`),
