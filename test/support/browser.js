@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/lib/chromium.js';
 import { cameraFlags, filmQrCodes } from './fakeCamera.js';
+import { screenshot } from './looks.js';
 import { atEnd } from './scope.js';
 import { temporaryFolder } from './temporaryFolder.js';
 
@@ -40,6 +41,10 @@ export async function openBrowser(t, { origins, profile = temporaryFolder(), ...
     requests.push({ method: request.method(), url: url.href, path: url.pathname, body });
   });
   atEnd(t, async () => {
+    const [page] = context.pages();
+    // The picture is an aid: a page that cannot give one must not hide the failure itself.
+    if (t.error && page)
+      await screenshot(page, `failed/${t.name.replace(/\W+/g, '-')}`).catch(() => {});
     await context.close();
     assert.deepEqual(faults, []);
   });

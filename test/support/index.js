@@ -1,0 +1,9 @@
+// The browser harness. It needs `npm run build`.
+export { startBackend, startDemo } from './backend.js';
+export { openBrowser } from './browser.js';
+export { filesUnder, findValues, storageOf } from './byteSearch.js';
+export { assertAccessible, screenshot } from './looks.js';
+export { atEnd, withScope } from './scope.js';
+export { CREDENTIALS, screensOf } from './screens.js';
+export { passport, SPECIMENS } from './specimens.js';
+export { openWallet, readyWallet } from './wallet.js';
