@@ -3,9 +3,13 @@ import { CodedError } from '../protocol/index.js';
 import { readSettings } from '../relay/settings.js';
 import { createDemo } from './server/index.js';
 
+// Apart from `idv serve`'s data, which must not inherit a made-up verified site.
+const DATA_DIR = '.idv/demo';
+
 /** `idv demo` */
 export async function runDemo() {
-  const { host, port, ...options } = readSettings();
+  const IDV_DATA_DIR = process.env.IDV_DATA_DIR?.trim() || DATA_DIR;
+  const { host, port, ...options } = readSettings({ ...process.env, IDV_DATA_DIR });
   const demo = await createDemo({ ...options, logger: { level: 'error' } });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => demo.close());
   try {
