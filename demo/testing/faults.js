@@ -43,7 +43,8 @@ export function addFaults(relay) {
   relay.addHook('preValidation', async (request, reply) => {
     const call = calls.get(request);
     if (!call) return;
-    call.entry.body = structuredClone(request.body);
+    // A copy, because validation fills in defaults.
+    call.entry.body = request.body && { ...request.body };
     const delay = take(rules.delays, call.entry.route);
     const { fault, retryAfter } = take(rules.failures, call.entry.route) ?? {};
     call.losesReply = fault === 'lost_reply';

@@ -1,17 +1,29 @@
-import { appendFileSync } from 'node:fs';
+import { appendFileSync, existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { Kysely, Migrator, SqliteDialect } from 'kysely';
 import { LruMap } from 'toad-cache';
 
 const CACHED_STATEMENTS = 200;
 
-function openSqlite(dataDir) {
+/** When two processes switch a new file at once, SQLite refuses one instead of making it wait. */
+async function switchToWal(sqlite, triesLeft = 20) {
+  try {
+    sqlite.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (error.code !== 'SQLITE_BUSY' || !triesLeft) throw error;
+    await sleep(50);
+    await switchToWal(sqlite, triesLeft - 1);
+  }
+}
+
+async function openSqlite(dataDir) {
   const file = dataDir && join(dataDir, 'relay.sqlite');
   // SQLite would create the file readable by all. Its log files inherit this mode.
-  if (file) appendFileSync(file, '', { mode: 0o600 });
+  if (file && !existsSync(file)) appendFileSync(file, '', { mode: 0o600 });
   const sqlite = new Sqlite(file || ':memory:');
-  sqlite.pragma('journal_mode = WAL');
+  await switchToWal(sqlite);
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
@@ -36,7 +48,7 @@ function withStatementCache(sqlite) {
 
 /** A migrated database in `dataDir`, or in memory without one. */
 export async function openDatabase({ dataDir, migrations }) {
-  const sqlite = openSqlite(dataDir);
+  const sqlite = await openSqlite(dataDir);
   const db = new Kysely({ dialect: new SqliteDialect({ database: withStatementCache(sqlite) }) });
   const migrator = new Migrator({
     db,
