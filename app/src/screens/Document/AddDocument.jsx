@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useReducer, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Button from '@/components/Button';
 import ErrorNotice from '@/components/ErrorNotice';
@@ -20,8 +20,23 @@ export default function AddDocument({ navigation }) {
   const [inputs] = useState(() => new Map());
   const stage = enrolment.result ? 'result' : enrolment.busy ? 'reading' : 'details';
 
+  // The fields end the page. Bring them into view once they are filled in, or need correcting.
+  const scroller = useRef(null);
+  const [reveals, revealFields] = useReducer((count) => count + 1, 0);
+  useEffect(() => {
+    if (stage === 'details' && reveals) scroller.current.scrollToEnd({ animated: false });
+    else scroller.current.scrollTo({ y: 0, animated: false });
+  }, [stage, reveals]);
+
   const focus = (name) => inputs.get(name)?.focus();
-  const submit = () => focus(enrolment.submit());
+  function submit() {
+    focus(enrolment.submit());
+    revealFields();
+  }
+  function fill(printed) {
+    enrolment.type(printed);
+    revealFields();
+  }
   const field = (name, next) => ({
     ref: (input) => void inputs.set(name, input),
     label: t(`enrolment.fields.${name}`),
@@ -46,14 +61,14 @@ export default function AddDocument({ navigation }) {
   };
 
   return (
-    <Frame title={t('enrolment.title')} footer={footers[stage]}>
+    <Frame title={t('enrolment.title')} footer={footers[stage]} scrollProps={{ ref: scroller }}>
       <StepBar
         steps={STAGES.map((name) => t(`enrolment.stages.${name}`))}
         current={STAGES.indexOf(stage)}
       />
       {/* Hidden, not removed: the specimen has to stay on the reader during the read. */}
       <View className="gap-4" style={stage !== 'details' && { display: 'none' }}>
-        <SpecimenReader onFill={enrolment.type} />
+        <SpecimenReader onFill={fill} />
         <Text tone="muted">{t('enrolment.intro')}</Text>
         <TextField {...field('documentNumber', 'birthDate')} autoCapitalize="characters" />
         <TextField {...field('birthDate', 'expiryDate')} keyboardType="numbers-and-punctuation" />
