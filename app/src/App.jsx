@@ -12,9 +12,7 @@ import { createStore } from '@/store/store';
 
 export default function App() {
   const [store] = useState(createStore);
-  useEffect(() => {
-    store.dispatch(start());
-  }, [store]);
+  useEffect(() => store.dispatch(start()), [store]);
 
   return (
     <Provider store={store}>

@@ -1,10 +1,14 @@
 import { lockedScreens, signedOutScreens } from '@/screens/Auth';
 import { documentScreens } from '@/screens/Document';
+import Consent from '@/screens/Consent/Consent';
+import History from '@/screens/History/History';
+import HistoryDetail from '@/screens/History/HistoryDetail';
+import Scanner from '@/screens/Scanner/Scanner';
 import Home from '@/screens/Home/Home';
 
 /** The screens of each session status, by route name. The first is where it starts. */
 export const SCREENS = {
   signedOut: signedOutScreens,
   locked: lockedScreens,
-  unlocked: { Home, ...documentScreens },
+  unlocked: { Home, Scanner, Consent, History, HistoryDetail, ...documentScreens },
 };

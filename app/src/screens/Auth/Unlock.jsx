@@ -13,7 +13,7 @@ export default function Unlock() {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const task = useTask();
-  const requestWaits = useSelector((state) => Boolean(state.incoming?.link));
+  const requestWaits = useSelector((state) => Boolean(state.incoming.link));
   const prompt = () => task.run(unlock);
   const promptOnArrival = useEffectEvent(prompt);
   useEffect(() => {

@@ -13,7 +13,7 @@ const PROMISES = { read: 'card-outline', see: 'eye-outline', send: 'shield-check
 export default function Welcome({ navigation }) {
   const { t } = useLocale();
   const rejected = useSelector((state) => state.session.rejected);
-  const requestWaits = useSelector((state) => Boolean(state.incoming?.link));
+  const requestWaits = useSelector((state) => Boolean(state.incoming.link));
   return (
     <Frame
       start={null}

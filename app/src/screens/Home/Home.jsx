@@ -7,16 +7,18 @@ import Frame from '@/components/Frame';
 import MenuRow from '@/components/MenuRow';
 import Text from '@/components/Text';
 import { trustScore } from '@/features/Documents/trustScore';
+import { documentTitle } from '@/features/Documents/wording';
 import { useLocale } from '@/features/Settings/useLocale';
 import TrustGauge from './TrustGauge';
 
 function DocumentCard({ document }) {
-  const { t, country, documentDate } = useLocale();
-  const { type, issuingCountry, expiryDate } = document;
+  const locale = useLocale();
+  const { t, documentDate } = locale;
+  const { expiryDate } = document;
   return (
     <Card>
       <View accessible className="gap-0.5 py-3">
-        <Text variant="strong">{`${t(`documentTypes.${type}`)} · ${country(issuingCountry) ?? issuingCountry}`}</Text>
+        <Text variant="strong">{documentTitle(document, locale)}</Text>
         <Text variant="label" tone="muted">
           {expiryDate && t('home.validUntil', { date: documentDate(expiryDate) })}
         </Text>

@@ -1,0 +1,52 @@
+import { useIsFocused } from '@react-navigation/native';
+import { CameraView } from 'expo-camera';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useLocale } from '@/features/Settings/useLocale';
+import { useCameraAccess } from '@/features/useCameraAccess';
+import Button from './Button';
+import Notice from './Notice';
+
+/** A viewfinder, or `whyNeeded` and the way to the settings. `children` are drawn over it. */
+export default function Camera({
+  label,
+  whyNeeded,
+  className = 'aspect-square',
+  children,
+  ...camera
+}) {
+  const { t } = useLocale();
+  const { granted, denied, openSettings } = useCameraAccess();
+  const focused = useIsFocused();
+  const [broken, setBroken] = useState(false);
+
+  if (denied || broken) {
+    return (
+      <>
+        <Notice kind="warning" announce title={t('camera.unavailable')} text={whyNeeded} />
+        {denied && openSettings && (
+          <Button
+            kind="secondary"
+            label={t('common.openSettings')}
+            onPress={() => openSettings()}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      className={`w-full overflow-hidden rounded-card bg-ink ${className}`}
+    >
+      {granted && focused && (
+        <CameraView style={{ flex: 1 }} onMountError={() => setBroken(true)} {...camera} />
+      )}
+      <View className="pointer-events-none absolute inset-0 items-center justify-center">
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { useLocale } from '@/features/Settings/useLocale';
+import Badge from './Badge';
+import Isolated from './Isolated';
+import Text from './Text';
+
+/** Who asks, for the ink header. The site's name has a Text of its own and is never translated. */
+export default function Requester({
+  site: { requesterDomain, requesterName, requesterVerified },
+  note,
+}) {
+  const { t } = useLocale();
+  const name = <Isolated auto>{requesterName}</Isolated>;
+  return (
+    <>
+      <Text variant="label" tone="mutedOnInk">
+        {t('consent.from')}
+      </Text>
+      <Text variant="title" tone="onInk" heading={1} className="-mt-1">
+        <Isolated>{requesterDomain}</Isolated>
+      </Text>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        {requesterVerified ? (
+          <Text tone="onInk">{name}</Text>
+        ) : (
+          <Text tone="onInk">
+            {t('consent.claimsToBe')} {t('consent.quoteOpen')}
+            {name}
+            {t('consent.quoteClose')}
+          </Text>
+        )}
+        <Badge
+          kind={requesterVerified ? 'good' : 'warning'}
+          label={t(requesterVerified ? 'consent.domainVerified' : 'common.notVerified')}
+        />
+      </View>
+      {Boolean(note) && (
+        <Text variant="label" tone="mutedOnInk">
+          {note}
+        </Text>
+      )}
+    </>
+  );
+}

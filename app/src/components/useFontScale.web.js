@@ -1,0 +1,2 @@
+export const useFontScale = () =>
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;

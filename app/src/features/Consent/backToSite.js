@@ -1,0 +1,5 @@
+import { openLink } from '@/services/links';
+import { toastError } from '../toast';
+
+export const backToSite = () => (dispatch, getState) =>
+  openLink(getState().consent.request.returnUrl).catch((error) => dispatch(toastError(error)));

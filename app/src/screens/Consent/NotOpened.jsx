@@ -1,0 +1,49 @@
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '@/components/Button';
+import Message from '@/components/Message';
+import { OUTCOME_LOOKS } from '@/components/ShareOutcome';
+import { openAgain } from '@/features/Consent/consentSlice';
+import { canOpenAgain } from '@/features/Consent/openRequest';
+import { useLocale } from '@/features/Settings/useLocale';
+import ConsentFrame from './ConsentFrame';
+import WayOut from './WayOut';
+
+function wordsFor(error, { t, errorText }) {
+  const expired = { ...OUTCOME_LOOKS.expired, title: t('outcomes.expired.title') };
+  switch (error.code) {
+    case 'request_expired':
+      return { ...expired, text: t('outcomes.expired.text') };
+    case 'request_withdrawn':
+      return { ...expired, text: t('outcomes.expired.withdrawn') };
+    case 'already_answered':
+      return {
+        icon: 'checkmark-done',
+        title: t('consent.answered'),
+        text: t('consent.answeredText'),
+      };
+    case 'offline':
+      return {
+        icon: 'cloud-offline-outline',
+        title: errorText(error),
+        text: t('consent.offlineText'),
+      };
+    default:
+      return { ...OUTCOME_LOOKS.failed, title: t('consent.notOpened'), text: errorText(error) };
+  }
+}
+
+/** A request that could not be shown at all. */
+export default function NotOpened() {
+  const dispatch = useDispatch();
+  const locale = useLocale();
+  const { t } = locale;
+  const error = useSelector((state) => state.consent.error);
+  const action = canOpenAgain(error) && (
+    <Button label={t('common.tryAgain')} onPress={() => dispatch(openAgain())} />
+  );
+  return (
+    <ConsentFrame title={t('consent.title')} footer={<WayOut action={action} />}>
+      <Message announce {...wordsFor(error, locale)} />
+    </ConsentFrame>
+  );
+}

@@ -1,0 +1,40 @@
+import { useDispatch } from 'react-redux';
+import Busy from '@/components/Busy';
+import Button from '@/components/Button';
+import Message from '@/components/Message';
+import Requester from '@/components/Requester';
+import ShareOutcome from '@/components/ShareOutcome';
+import { cancelDelivery, canRetry, retry } from '@/features/Consent/delivery';
+import { useLocale } from '@/features/Settings/useLocale';
+import ConsentFrame from './ConsentFrame';
+import WayOut from './WayOut';
+
+export default function Outcome({ entry, sending }) {
+  const dispatch = useDispatch();
+  const { t } = useLocale();
+  const header = <Requester site={entry} />;
+  if (sending) {
+    return (
+      <ConsentFrame
+        header={header}
+        footer={<Busy label={t('consent.sending')} onCancel={() => cancelDelivery(entry)} />}
+      >
+        <Message
+          icon="paper-plane-outline"
+          title={t('consent.sendingTitle')}
+          text={t('consent.sendingText')}
+        />
+      </ConsentFrame>
+    );
+  }
+
+  let action = null;
+  if (canRetry(entry))
+    action = <Button label={t('consent.retry')} onPress={() => dispatch(retry(entry))} />;
+  if (entry.outcome === 'expired') action = <Button disabled label={t('consent.approve')} />;
+  return (
+    <ConsentFrame header={header} footer={<WayOut action={action} />}>
+      <ShareOutcome entry={entry} announce />
+    </ConsentFrame>
+  );
+}

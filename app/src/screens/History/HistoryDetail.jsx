@@ -1,0 +1,42 @@
+import { useDispatch, useSelector } from 'react-redux';
+import Busy from '@/components/Busy';
+import Button from '@/components/Button';
+import Frame from '@/components/Frame';
+import Requester from '@/components/Requester';
+import ShareOutcome from '@/components/ShareOutcome';
+import Skeleton from '@/components/Skeleton';
+import Text from '@/components/Text';
+import { cancelDelivery, canRetry, retry } from '@/features/Consent/delivery';
+import { selectEntry } from '@/features/History/historySlice';
+import { useLocale } from '@/features/Settings/useLocale';
+
+export default function HistoryDetail({ route: { params } }) {
+  const dispatch = useDispatch();
+  const { t, day, time } = useLocale();
+  const entry = useSelector((state) => selectEntry(state, params.entryId));
+  const sending = useSelector((state) => state.history.sending[params.entryId]);
+  if (!entry) {
+    return (
+      <Frame title={t('home.history')}>
+        <Skeleton />
+      </Frame>
+    );
+  }
+
+  const footer = sending ? (
+    <Busy label={t('consent.sending')} onCancel={() => cancelDelivery(entry)} />
+  ) : (
+    canRetry(entry) && <Button label={t('consent.retry')} onPress={() => dispatch(retry(entry))} />
+  );
+  return (
+    <Frame
+      header={<Requester site={entry} note={`${day(entry.at)} · ${time(entry.at)}`} />}
+      footer={footer}
+    >
+      <ShareOutcome entry={entry} announce={entry.outcome === 'unconfirmed' || sending === false} />
+      <Text variant="label" tone="muted">
+        {t('history.namesOnly')}
+      </Text>
+    </Frame>
+  );
+}
