@@ -21,7 +21,9 @@ export async function callRelay({ url, bearer }, method, path, options = {}) {
     reply = await response.json();
   } catch (cause) {
     signal?.throwIfAborted();
-    throw new CodedError('relay_unreachable', `No reply from a relay at ${url}.`, { cause });
+    // Reading `timeout` here also keeps it alive: AbortSignal.any holds its sources weakly.
+    const problem = timeout.aborted ? 'No reply in time' : 'No usable reply';
+    throw new CodedError('relay_unreachable', `${problem} from a relay at ${url}.`, { cause });
   }
   if (response.ok) return reply;
 
