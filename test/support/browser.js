@@ -2,14 +2,13 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/lib/chromium.js';
+import { PATIENCE_MS } from './eventually.js';
 import { cameraFlags, filmQrCodes } from './fakeCamera.js';
 import { screenshot } from './looks.js';
 import { atEnd } from './scope.js';
 import { temporaryFolder } from './temporaryFolder.js';
 
 const PHONE = { width: 390, height: 844 };
-// Generous, because it only bounds a failure: a passing test never waits this long.
-const PATIENCE_MS = 30_000;
 const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost';
 
 /**

@@ -2,6 +2,7 @@
 export { startBackend, startDemo } from './backend.js';
 export { openBrowser } from './browser.js';
 export { filesUnder, findValues, storageOf } from './byteSearch.js';
+export { eventually } from './eventually.js';
 export { assertAccessible, screenshot } from './looks.js';
 export { atEnd, withScope } from './scope.js';
 export { CREDENTIALS, screensOf } from './screens.js';

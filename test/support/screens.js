@@ -8,6 +8,7 @@ export function screensOf(root, language = () => 'en') {
   const byRole = (role) => (name) => root.getByRole(role, { name });
   const [button, heading, textbox] = ['button', 'heading', 'textbox'].map(byRole);
   const tap = (name) => button(name).click();
+  const done = () => tap(say('common.done'));
   const prompt = () => root.getByRole('dialog', { name: say('demo.promptName') });
   const gauge = () => root.getByRole('progressbar', { name: say('home.trustScore') });
   const answerPrompt = (key) =>
@@ -37,6 +38,24 @@ export function screensOf(root, language = () => 'en') {
     await tap(say('enrolment.read'));
   }
 
+  const atConsent = () => button(say('consent.decline')).waitFor();
+  const approveButton = () => button(say('consent.approve'));
+
+  /** Scrolls past every row, as Consent requires, and taps Approve. The prompt follows. */
+  async function tapApprove() {
+    await atConsent();
+    await root.getByRole('main').evaluate((screen) => {
+      for (const part of screen.querySelectorAll('*')) part.scrollTop = part.scrollHeight;
+    });
+    await approveButton().click();
+  }
+
+  async function pasteLink(text) {
+    await tap(say('home.scan'));
+    await textbox(say('scanner.paste')).fill(text);
+    await tap(say('scanner.open'));
+  }
+
   return {
     say,
     button,
@@ -64,8 +83,45 @@ export function screensOf(root, language = () => 'en') {
     /** From Home to Home. */
     async enrol(specimen) {
       await readChip(specimen);
-      await tap(say('common.done'));
+      await done();
       await gauge().waitFor();
+    },
+
+    /** From Home, opens a link by the scanner's text field. */
+    pasteLink,
+    atConsent,
+    /** The values that Consent shows as going out, by field name. */
+    async shownValues() {
+      await atConsent();
+      const rows = await root
+        .getByTestId(/^value-/)
+        .evaluateAll((all) => all.map((row) => [row.dataset.testid, row.textContent]));
+      return Object.fromEntries(rows.map(([id, text]) => [id.replace('value-', ''), text]));
+    },
+    approveButton,
+    tapApprove,
+    async approve() {
+      await tapApprove();
+      await confirmPrompt();
+    },
+    decline: () => tap(say('consent.decline')),
+    /** Waits for `sent`, `declined`, `expired`, `unconfirmed` or `failed`. */
+    outcome: (name) =>
+      root.getByRole('heading', { name: say(`outcomes.${name}.title`), exact: true }).waitFor(),
+    done,
+
+    /** From Home to Home. Gives each entry's lines of text, newest first. */
+    async history() {
+      await tap(say('home.history'));
+      const entries = button(/\d\d:\d\d/);
+      await entries
+        .first()
+        .or(heading(say('history.empty')))
+        .waitFor();
+      const texts = await entries.allInnerTexts();
+      await tap(say('common.back'));
+      // An icon is a private-use character.
+      return texts.map((text) => text.split(/[\n\p{Co}]/u).filter((line) => line.trim()));
     },
   };
 }

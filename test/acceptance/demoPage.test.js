@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  assertAccessible,
+  openBrowser,
+  screensOf,
+  screenshot,
+  SPECIMENS,
+  startDemo,
+} from '../support/index.js';
+
+/** The demo as a newcomer opens it: by the name localhost, with no camera. */
+async function openDemo(t) {
+  const demo = await startDemo(t);
+  const typed = `http://localhost:${demo.port}`;
+  const { page } = await openBrowser(t, {
+    origins: [demo.url, typed],
+    viewport: { width: 1320, height: 900 },
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await page.goto(typed);
+  const wallet = screensOf(page.getByTitle('ID Wallet').contentFrame());
+  await wallet.signUp();
+  await wallet.atHome();
+  const site = screensOf(page);
+
+  async function choose(offer) {
+    await site.tap(offer);
+    await site.tap('Open in the wallet');
+    await wallet.atConsent();
+  }
+
+  /** The fields that the page lists, which must be those of the signed result. */
+  async function received() {
+    await site.heading('Exactly what the site received').waitFor();
+    const { fields } = JSON.parse(await page.locator('#claims').textContent());
+    const listed = await page.locator('#fields dt, #fields dd').allTextContents();
+    assert.deepEqual(listed, Object.entries(fields).flat().map(String));
+    return fields;
+  }
+
+  return { page, site, wallet, choose, received };
+}
+
+test('each of the demo’s three buttons gets exactly what the holder approved', async (t) => {
+  const { page, site, wallet, choose, received } = await openDemo(t);
+  await site.sees('accepts unattested keys');
+  await site.sees('waives the face check');
+  await wallet.enrol(SPECIMENS.eriksson);
+  await assertAccessible(page);
+  await screenshot(page, 'demo-start');
+
+  const name = 'ANNA MARIA ERIKSSON';
+  const offers = { 'Log in': {}, 'Name only': { name }, 'Rent a car': { name, ageOver25: true } };
+  for (const [offer, fields] of Object.entries(offers)) {
+    await choose(offer);
+    await assertAccessible(page);
+    await screenshot(page, 'demo-request');
+    await wallet.approve();
+    await wallet.outcome('sent');
+    assert.deepEqual(await received(), fields);
+    await assertAccessible(page);
+  }
+  await screenshot(page, 'demo-received');
+});
+
+test('after a decline the page starts again at once, and withdraws the old request', async (t) => {
+  const { page, site, wallet, choose, received } = await openDemo(t);
+  const link = page.getByLabel('Link in the QR code');
+  await choose('Log in');
+  const declined = await link.inputValue();
+  await wallet.decline();
+  await wallet.done();
+
+  const withdrawal = page.waitForResponse((reply) => reply.request().method() === 'DELETE');
+  await site.tap('Start again');
+  await withdrawal;
+  await wallet.pasteLink(declined);
+  await wallet.sees('The site withdrew this request');
+  await wallet.done();
+
+  await site.tap('Log in');
+  await site.tap('Copy the link');
+  await site.sees('Link copied');
+  const copied = await page.evaluate(() => navigator.clipboard.readText());
+  assert.notEqual(copied, declined);
+  await wallet.pasteLink(copied);
+  await wallet.approve();
+  assert.deepEqual(await received(), {});
+});
