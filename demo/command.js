@@ -6,12 +6,21 @@ import { createDemo } from './server/index.js';
 // Apart from `idv serve`'s data, which must not inherit a made-up verified site.
 const DATA_DIR = '.idv/demo';
 
+/** npm passes a signal only to the shell that it started, and Debian's shell dies alone. */
+function whenNpmStops(stop) {
+  if (!process.env.npm_lifecycle_event) return;
+  const shell = process.ppid;
+  setInterval(() => process.ppid !== shell && stop(), 250).unref();
+}
+
 /** `idv demo` */
 export async function runDemo() {
   const IDV_DATA_DIR = process.env.IDV_DATA_DIR?.trim() || DATA_DIR;
   const { host, port, ...options } = readSettings({ ...process.env, IDV_DATA_DIR });
   const demo = await createDemo({ ...options, logger: { level: 'error' } });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => demo.close());
+  const stop = () => demo.close();
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
+  whenNpmStops(stop);
   try {
     await demo.listen({ host, port });
   } catch (error) {

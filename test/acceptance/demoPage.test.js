@@ -9,7 +9,7 @@ import {
   startDemo,
 } from '../support/index.js';
 
-/** The demo as a newcomer opens it: by the name localhost, with no camera. */
+/** The demo as a newcomer opens it: by the name localhost, and never using the camera. */
 async function openDemo(t) {
   const demo = await startDemo(t);
   const typed = `http://localhost:${demo.port}`;
@@ -55,7 +55,7 @@ test('each of the demo’s three buttons gets exactly what the holder approved',
   for (const [offer, fields] of Object.entries(offers)) {
     await choose(offer);
     await assertAccessible(page);
-    await screenshot(page, 'demo-request');
+    await screenshot(page, `demo-${offer.toLowerCase().replaceAll(' ', '-')}`);
     await wallet.approve();
     await wallet.outcome('sent');
     assert.deepEqual(await received(), fields);
