@@ -11,7 +11,7 @@ import { linkSettled } from './incomingSlice';
 import { relayNow } from './relayClock';
 import { keepResult, RESULT_LIFETIME_MS } from './results';
 
-const { signing, notSigned, ended } = consentSlice.actions;
+const { signing, promptAnswered, notSigned, ended } = consentSlice.actions;
 
 /** A History entry for the request on screen. It names fields and never holds their values. */
 function newEntry(state, outcome, fields = []) {
@@ -35,9 +35,11 @@ function newEntry(state, outcome, fields = []) {
 
 const hasExpired = ({ request, clock }) => relayNow(clock) >= Date.parse(request.expiresAt);
 
-const endUnanswered = (outcome) =>
+const inReview = ({ phase }) => phase === 'review';
+
+const endUnanswered = (outcome, applies = inReview) =>
   inConsent(({ dispatch, show, getState }) => {
-    if (getState().consent.phase !== 'review') return;
+    if (!applies(getState().consent)) return;
     const entry = newEntry(getState(), outcome);
     const saving = dispatch(settleEntry(entry));
     show(ended({ entryId: entry.id }), linkSettled());
@@ -46,6 +48,10 @@ const endUnanswered = (outcome) =>
 
 export const decline = () => endUnanswered('declined');
 export const expire = () => endUnanswered('expired');
+
+export const isUnsigned = (consent) => inReview(consent) || consent.prompting;
+/** Declines for a newer link. A prompt that is still up then sends nothing, however it is answered. */
+export const giveWay = () => endUnanswered('declined', isUnsigned);
 
 /** Signs the very disclosure that is on screen, behind one system prompt, and sends it once. */
 export const approve = (disclosure) =>
@@ -71,6 +77,7 @@ export const approve = (disclosure) =>
     let entry, result;
     try {
       const signature = await keystore.sign(profile.signingKey.alias, signedPayload, prompt);
+      show(promptAnswered());
       if (!isCurrent()) return;
       if (hasExpired(consent)) {
         show(notSigned(null));

@@ -7,6 +7,8 @@ const initialState = {
   request: null,
   clock: null,
   approved: null,
+  // True from the tap on Approve until the system prompt is answered.
+  prompting: false,
   // Once ended: the History entry that tells the outcome, or the error that kept the request shut.
   entryId: null,
   error: null,
@@ -27,12 +29,15 @@ export const consentSlice = createSlice({
       ...state,
       phase: 'signing',
       approved: payload,
+      prompting: true,
       error: null,
     }),
+    promptAnswered: (state) => ({ ...state, prompting: false }),
     notSigned: (state, { payload }) => ({
       ...state,
       phase: 'review',
       approved: null,
+      prompting: false,
       error: payload,
     }),
     ended: (state, { payload: { entryId = null, error = null } }) => ({

@@ -4,7 +4,7 @@ import { requestsApi } from '@/services/relay/requests';
 import { relayUrl } from '@/services/relayUrl';
 import { loadHistory, mayBeWithSite } from '../History/historySlice';
 import { storableError } from '../storableError';
-import { decline } from './answer';
+import { giveWay, isUnsigned } from './answer';
 import { consentSlice } from './consentSlice';
 import { inConsent } from './inConsent';
 import { linkArrived, linkSettled } from './incomingSlice';
@@ -22,7 +22,7 @@ export const receiveLink = (text, via) => (dispatch, getState) => {
   const id = parseRequestLink(text, relayUrl);
   const { incoming, consent } = getState();
   if (incoming.link?.id === id && consent.phase !== 'ended') return;
-  if (consent.phase === 'review') dispatch(decline());
+  if (isUnsigned(consent)) dispatch(giveWay());
   dispatch(linkArrived({ id, via }));
 };
 
