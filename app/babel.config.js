@@ -1,18 +1,16 @@
-const path = require('node:path');
-
-const from = (folder) => path.join(__dirname, folder);
 const alias = {
-  '@': from('src'),
-  '@protocol': from('../protocol'),
-  '@chip': from('../chip'),
-  '@vision': from('../vision'),
-  '@demo': from('../demo'),
+  '@': './src',
+  '@protocol': '../protocol',
+  '@chip': '../chip',
+  '@vision': '../vision',
+  '@demo': '../demo',
 };
 
 module.exports = (api) => {
   api.cache(true);
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-    plugins: [['module-resolver', { alias }]],
+    // Silent, because it cannot see platform twins. Metro and Jest report a missing file.
+    plugins: [['module-resolver', { alias, cwd: __dirname, loglevel: 'silent' }]],
   };
 };

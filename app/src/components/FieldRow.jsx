@@ -5,7 +5,7 @@ import Text from './Text';
 /** A small label over a bold value, whole and wrapped. `verbatim` keeps Latin order in Arabic. */
 export function FieldText({ label, value, gloss, verbatim, tone, testID }) {
   return (
-    <View className="flex-1 py-2.5">
+    <View className="flex-1 py-2">
       <Text variant="label" tone="muted">
         {label}
       </Text>

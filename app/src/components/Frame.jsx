@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '@/features/Settings/useLocale';
+import Headline from './Headline';
 import IconButton from './IconButton';
-import Text from './Text';
+import { useIsCramped } from './useIsCramped';
 
 const KEYBOARD_SCROLLABLE = Platform.select({ web: { tabIndex: 0 } });
 
@@ -17,7 +18,7 @@ function BackButton() {
 
 /**
  * Every screen: an ink header over a white sheet, with its actions in `footer`.
- * The header scrolls with the sheet, so that large text leaves room for the content.
+ * The header scrolls with the sheet, and under large text so does a footer that is not pinned.
  * `start` and `end` fill the top bar; `start={null}` drops Back. With `list`, the children scroll themselves.
  */
 export default function Frame({
@@ -26,18 +27,20 @@ export default function Frame({
   start = <BackButton />,
   end,
   footer,
+  pinFooter,
   list,
   scrollProps,
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const footerScrolls = useIsCramped() && !pinFooter && !list;
   const page = (
     <>
       <View className="gap-1 px-5 pb-4">
         {Boolean(title) && (
-          <Text variant="title" tone="onInk" heading={1}>
+          <Headline variant="title" tone="onInk" heading={1}>
             {title}
-          </Text>
+          </Headline>
         )}
         {header}
       </View>
@@ -45,6 +48,7 @@ export default function Frame({
         className={`rounded-t-sheet bg-sheet ${list ? 'flex-1 overflow-hidden' : 'grow gap-4 px-5 pb-4 pt-5'}`}
       >
         {children}
+        {footerScrolls && <View className="mt-auto gap-2">{footer}</View>}
       </View>
     </>
   );
@@ -71,7 +75,7 @@ export default function Frame({
         </ScrollView>
       )}
       <View className="bg-sheet" style={{ paddingBottom: insets.bottom }}>
-        {footer && (
+        {footer && !footerScrolls && (
           <View className="gap-2 border-t border-dashed border-line px-5 py-3">{footer}</View>
         )}
       </View>

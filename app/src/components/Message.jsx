@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import Headline from './Headline';
 import Icon from './Icon';
 import Text from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -19,9 +20,9 @@ export default function Message({ kind = 'plain', icon, title, text, announce })
       <View className={`mb-1 h-16 w-16 items-center justify-center rounded-full ${box}`}>
         <Icon name={icon} color={color} size={32} />
       </View>
-      <Text variant="lead" heading={2} center>
+      <Headline variant="lead" heading={2} center>
         {title}
-      </Text>
+      </Headline>
       {Boolean(text) && (
         <Text tone="muted" center>
           {text}

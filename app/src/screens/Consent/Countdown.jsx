@@ -14,7 +14,7 @@ export default function Countdown({ seconds }) {
     <View
       accessible
       role="timer"
-      className={`me-3 shrink rounded-card px-3 py-1 ${hurry ? 'bg-amber' : 'bg-ink-raised'}`}
+      className={`my-1 me-3 shrink rounded-card px-3 py-1 ${hurry ? 'bg-amber' : 'bg-ink-raised'}`}
     >
       <Text
         variant="label"

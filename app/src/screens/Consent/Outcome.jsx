@@ -12,7 +12,7 @@ import WayOut from './WayOut';
 export default function Outcome({ entry, sending }) {
   const dispatch = useDispatch();
   const { t } = useLocale();
-  const header = <Requester site={entry} />;
+  const header = <Requester site={entry} brief />;
   if (sending) {
     return (
       <ConsentFrame

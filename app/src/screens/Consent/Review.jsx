@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import Button from '@/components/Button';
 import ButtonPair from '@/components/ButtonPair';
 import ErrorNotice from '@/components/ErrorNotice';
+import Headline from '@/components/Headline';
 import Isolated from '@/components/Isolated';
 import Notice from '@/components/Notice';
 import Requester from '@/components/Requester';
@@ -40,9 +41,9 @@ function LoginBanner() {
   const { t } = useLocale();
   return (
     <View accessible className="gap-1 rounded-card bg-success-soft px-4 py-6">
-      <Text variant="lead" center>
+      <Headline variant="lead" center>
         {t('consent.noData')}
-      </Text>
+      </Headline>
       <Text center>{t('consent.recognised')}</Text>
     </View>
   );
@@ -103,6 +104,7 @@ export default function Review() {
           }
         />
       }
+      pinFooter
       scrollProps={fold.scrollProps}
       footer={
         <>

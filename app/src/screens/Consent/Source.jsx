@@ -39,6 +39,9 @@ function useChooser({ kind, selectedId, options, frozen, linkClass }) {
   };
 }
 
+// Enough to tell two apart. The whole number under the heading would read as if it were sent.
+const numberEnding = ({ documentNumber }) => `\u2066…${documentNumber.slice(-3)}\u2069`;
+
 export function DocumentSource({ heading, source: { selectedId, options }, request, frozen }) {
   const locale = useLocale();
   const selected = options.find(({ id }) => id === selectedId);
@@ -65,7 +68,7 @@ export function DocumentSource({ heading, source: { selectedId, options }, reque
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         {heading}
         <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
-          <Text variant="label">{hasTwin ? `${type} ${selected.documentNumber}` : type}</Text>
+          <Text variant="label">{hasTwin ? `${type} ${numberEnding(selected)}` : type}</Text>
           {link}
         </View>
       </View>

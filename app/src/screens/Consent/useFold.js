@@ -7,36 +7,40 @@ const TAIL_MARGINS = 32;
 const PAGE_OVERLAP = 0.15;
 
 /**
- * Tracks whether rows lie below what the holder has scrolled past. What follows the rows gets
- * `onTailLayout`. When `values` changes, rows that are out of sight count as unseen again.
+ * Tracks whether rows lie below the furthest point that has been on screen. What follows the rows
+ * gets `onTailLayout`. When `values` changes, rows that are out of sight count as unseen again.
  */
 export function useFold(values) {
   const scroller = useRef(null);
-  const [size, setSize] = useState({ viewport: 0, content: 0, tail: 0 });
-  const [reached, setReached] = useState({ values, furthest: 0, last: 0 });
-  const measured = (part, height) => setSize((before) => ({ ...before, [part]: height }));
-  if (reached.values !== values) setReached({ ...reached, values, furthest: reached.last });
+  const [view, setView] = useState({
+    values,
+    offset: 0,
+    viewport: 0,
+    content: 0,
+    tail: 0,
+    seen: 0,
+  });
+  const { offset, viewport, content, tail, seen } = view;
+  if (view.values !== values) setView({ ...view, values, seen: offset + viewport });
 
-  const rowsEnd = size.content - size.tail - TAIL_MARGINS;
+  // `seen` only grows, so a button whose new label makes the footer taller cannot flip back.
+  const measured = (change) =>
+    setView((before) => {
+      const after = { ...before, ...change };
+      return { ...after, seen: Math.max(after.seen, after.offset + after.viewport) };
+    });
+
   return {
-    rowsBelow:
-      size.viewport > 0 && size.tail > 0 && reached.furthest + size.viewport + SLACK < rowsEnd,
+    rowsBelow: viewport > 0 && tail > 0 && seen + SLACK < content - tail - TAIL_MARGINS,
     // A page at a time, so that no row is skipped on the way.
-    showMore: () =>
-      scroller.current.scrollTo({ y: reached.last + size.viewport * (1 - PAGE_OVERLAP) }),
-    onTailLayout: (event) => measured('tail', event.nativeEvent.layout.height),
+    showMore: () => scroller.current.scrollTo({ y: offset + viewport * (1 - PAGE_OVERLAP) }),
+    onTailLayout: (event) => measured({ tail: event.nativeEvent.layout.height }),
     scrollProps: {
       ref: scroller,
       scrollEventThrottle: 50,
-      onLayout: (event) => measured('viewport', event.nativeEvent.layout.height),
-      onContentSizeChange: (_, height) => measured('content', height),
-      onScroll({
-        nativeEvent: {
-          contentOffset: { y },
-        },
-      }) {
-        setReached((before) => ({ ...before, furthest: Math.max(before.furthest, y), last: y }));
-      },
+      onLayout: (event) => measured({ viewport: event.nativeEvent.layout.height }),
+      onContentSizeChange: (_, height) => measured({ content: height }),
+      onScroll: (event) => measured({ offset: event.nativeEvent.contentOffset.y }),
     },
   };
 }

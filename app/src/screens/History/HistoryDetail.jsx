@@ -1,6 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
 import Busy from '@/components/Busy';
 import Button from '@/components/Button';
+import Card from '@/components/Card';
+import FieldRow from '@/components/FieldRow';
 import Frame from '@/components/Frame';
 import Requester from '@/components/Requester';
 import ShareOutcome from '@/components/ShareOutcome';
@@ -29,11 +31,11 @@ export default function HistoryDetail({ route: { params } }) {
     canRetry(entry) && <Button label={t('consent.retry')} onPress={() => dispatch(retry(entry))} />
   );
   return (
-    <Frame
-      header={<Requester site={entry} note={`${day(entry.at)} · ${time(entry.at)}`} />}
-      footer={footer}
-    >
+    <Frame header={<Requester site={entry} brief />} footer={footer}>
       <ShareOutcome entry={entry} announce={entry.outcome === 'unconfirmed' || sending === false} />
+      <Card>
+        <FieldRow label={t('history.when')} value={`${day(entry.at)} · ${time(entry.at)}`} />
+      </Card>
       <Text variant="label" tone="muted">
         {t('history.namesOnly')}
       </Text>
