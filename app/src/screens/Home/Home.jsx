@@ -56,6 +56,7 @@ export default function Home({ navigation }) {
       </Card>
       <Card>
         <MenuRow icon="time-outline" title={t('home.history')} onPress={open('History')} />
+        <MenuRow icon="settings-outline" title={t('home.settings')} onPress={open('Settings')} />
       </Card>
     </Frame>
   );

@@ -1,0 +1,33 @@
+import Busy from '@/components/Busy';
+import Button from '@/components/Button';
+import ErrorNotice from '@/components/ErrorNotice';
+import Frame from '@/components/Frame';
+import LanguageChoice from '@/components/LanguageChoice';
+import Text from '@/components/Text';
+import { signOut } from '@/features/Session/session';
+import { useLocale } from '@/features/Settings/useLocale';
+import { useTask } from '@/features/useTask';
+
+export default function Settings() {
+  const { t } = useLocale();
+  const task = useTask();
+  const footer = task.busy ? (
+    <Busy label={t('common.working')} />
+  ) : (
+    <>
+      <Text variant="label" center>
+        {t('auth.signOutText')}
+      </Text>
+      <Button kind="secondary" label={t('auth.signOut')} onPress={() => task.run(signOut)} />
+    </>
+  );
+  return (
+    <Frame title={t('home.settings')} footer={footer}>
+      <ErrorNotice error={task.error} />
+      <Text variant="strong" heading={2}>
+        {t('common.language')}
+      </Text>
+      <LanguageChoice />
+    </Frame>
+  );
+}
