@@ -18,12 +18,12 @@ function asCodedError(error, request) {
 
 /** Sends any error as `{error: {code, message}}`. */
 export function sendError(error, request, reply) {
-  const { code, message, sameResponse, retryAfter } = asCodedError(error, request);
+  const { code, message, sameResponse, returnUrl, retryAfter } = asCodedError(error, request);
   if (retryAfter) reply.header('retry-after', retryAfter);
   reply
     .code(ERROR_STATUS[code])
     .header('cache-control', 'no-store')
-    .send({ error: { code, message, sameResponse } });
+    .send({ error: { code, message, sameResponse, returnUrl } });
 }
 
 export const sendNotFound = (request, reply) =>

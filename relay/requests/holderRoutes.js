@@ -15,13 +15,15 @@ const ANSWER = {
 
 /** Why a request takes no answer. `answerHash` is that of the answer being tried, if any. */
 function closedError(request, answerHash) {
+  // A holder who opens a link too late still needs the way back to the site.
+  const details = { returnUrl: request.terms.returnUrl ?? undefined };
   if (request.answerHash) {
-    const details = request.answerHash === answerHash ? { sameResponse: true } : {};
+    if (request.answerHash === answerHash) details.sameResponse = true;
     return new CodedError('already_answered', 'This request has been answered.', details);
   }
   return request.status === 'withdrawn'
-    ? new CodedError('request_withdrawn', 'The site has withdrawn this request.')
-    : new CodedError('request_expired', 'This request has expired.');
+    ? new CodedError('request_withdrawn', 'The site has withdrawn this request.', details)
+    : new CodedError('request_expired', 'This request has expired.', details);
 }
 
 export async function holderRoutes(api, context) {

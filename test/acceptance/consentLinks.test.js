@@ -42,6 +42,27 @@ test('ways in and out', async (t) => {
     });
   }
 
+  const closings = {
+    'withdrawn before it is opened': (request) => backend.site.withdraw(request),
+    async 'answered on this phone'(request) {
+      await wallet.open(request);
+      await wallet.approve();
+      await wallet.outcome('sent');
+      await wallet.done();
+    },
+  };
+  for (const [closed, close] of Object.entries(closings)) {
+    await it(`a link ${closed} still offers the way back to the site`, async () => {
+      await noteOpenings();
+      const request = await ask({ returnUrl });
+      await close(request);
+      await wallet.open(request);
+      await backToSite.click();
+      await wallet.atHome();
+      assert.deepEqual(await openings(), [returnUrl]);
+    });
+  }
+
   await it('a scanned request opens no browser and offers no way back', async () => {
     await noteOpenings();
     await wallet.scan(await ask({ returnUrl }));

@@ -4,8 +4,8 @@ import Text from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useColors } from './useColors';
 
-/** A labelled input with its hint or error. `prose` is for names; anything else reads left to right. */
-export default function TextField({ label, hint, error, prose, ...input }) {
+/** A labelled input with its hint or error. Its text reads left to right. */
+export default function TextField({ label, hint, error, ...input }) {
   const { isRtl } = useLocale();
   useAnnouncement(error);
   return (
@@ -17,11 +17,11 @@ export default function TextField({ label, hint, error, prose, ...input }) {
         aria-label={label}
         aria-invalid={Boolean(error)}
         accessibilityHint={error || hint}
-        autoCapitalize={prose ? 'words' : 'none'}
+        autoCapitalize="none"
         autoCorrect={false}
         placeholderTextColor={useColors().muted}
         className={`min-h-[52px] rounded-field border bg-card px-4 py-2 text-text text-body ${error ? 'border-danger' : 'border-muted'}`}
-        style={{ textAlign: isRtl ? 'right' : 'left', writingDirection: prose ? 'auto' : 'ltr' }}
+        style={{ textAlign: isRtl ? 'right' : 'left', writingDirection: 'ltr' }}
         {...input}
       />
       {Boolean(error || hint) && (

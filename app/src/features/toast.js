@@ -3,5 +3,3 @@ import { selectLocale } from './Settings/useLocale';
 
 export const toastError = (error) => (_dispatch, getState) =>
   Toast.show({ type: 'error', text1: selectLocale(getState()).errorText(error) });
-
-export const toastSuccess = (text) => Toast.show({ type: 'success', text1: text });

@@ -87,7 +87,8 @@ export const approve = (disclosure) =>
       const createdAt = Date.now();
       const purgeAt = createdAt + RESULT_LIFETIME_MS;
       entry = { ...newEntry(getState(), 'unconfirmed', disclosure.fields), purgeAt };
-      result = { requestId: disclosure.requestId, signedPayload, signature, createdAt, purgeAt };
+      const { id: requestId, returnUrl } = consent.request;
+      result = { requestId, signedPayload, signature, returnUrl, createdAt, purgeAt };
       await keepResult(vault, entry, result);
       await writeEntry(vault, entry);
     } catch (error) {

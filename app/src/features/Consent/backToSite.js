@@ -2,4 +2,4 @@ import { openLink } from '@/services/links';
 import { toastError } from '../toast';
 
 export const backToSite = () => (dispatch, getState) =>
-  openLink(getState().consent.request.returnUrl).catch((error) => dispatch(toastError(error)));
+  openLink(getState().consent.returnUrl).catch((error) => dispatch(toastError(error)));

@@ -6,6 +6,7 @@ const initialState = {
   phase: 'loading',
   request: null,
   clock: null,
+  returnUrl: null,
   approved: null,
   // True from the tap on Approve until the system prompt is answered.
   prompting: false,
@@ -24,6 +25,7 @@ export const consentSlice = createSlice({
       phase: 'review',
       request,
       clock,
+      returnUrl: request.returnUrl,
     }),
     signing: (state, { payload }) => ({
       ...state,
@@ -40,10 +42,11 @@ export const consentSlice = createSlice({
       prompting: false,
       error: payload,
     }),
-    ended: (state, { payload: { entryId = null, error = null } }) => ({
+    ended: (state, { payload: { entryId = null, error = null, returnUrl } }) => ({
       ...state,
       phase: 'ended',
       approved: null,
+      returnUrl: returnUrl ?? state.returnUrl,
       entryId,
       error,
     }),

@@ -8,8 +8,9 @@ import { giveWay, isUnsigned } from './answer';
 import { consentSlice } from './consentSlice';
 import { inConsent } from './inConsent';
 import { linkArrived, linkSettled } from './incomingSlice';
-import { readRequest } from './readRequest';
+import { httpsOnly, readRequest } from './readRequest';
 import { startRelayClock } from './relayClock';
+import { readResult } from './results';
 
 const { loaded, ended } = consentSlice.actions;
 const FINAL_CODES = ['already_answered', 'not_found', 'request_expired', 'request_withdrawn'];
@@ -27,15 +28,19 @@ export const receiveLink = (text, via) => (dispatch, getState) => {
 };
 
 export const openRequest = (signal) =>
-  inConsent(async ({ link, dispatch, show, getState }) => {
+  inConsent(async ({ link, vault, dispatch, show, getState }) => {
     const answerWhere = (matches) =>
       getState().history.entries?.findLast((entry) => mayBeWithSite(entry) && matches(entry));
+    async function showEarlier(outcome, entry) {
+      const returnUrl = (await readResult(vault, entry))?.returnUrl;
+      show(ended({ ...outcome, returnUrl }), linkSettled());
+    }
     try {
       await dispatch(loadHistory());
       const earlier = answerWhere(({ requestId }) => requestId === link.id);
       if (earlier?.outcome === 'unconfirmed')
-        return show(ended({ entryId: earlier.id }), linkSettled());
-      if (earlier) throw new CodedError('already_answered');
+        return await showEarlier({ entryId: earlier.id }, earlier);
+      if (earlier) return await showEarlier({ error: { code: 'already_answered' } }, earlier);
 
       const request = readRequest(
         link.id,
@@ -46,7 +51,7 @@ export const openRequest = (signal) =>
       show(loaded({ request, clock: startRelayClock(request.serverTime) }));
     } catch (error) {
       if (signal?.aborted) return;
-      show(ended({ error: storableError(error) }));
+      show(ended({ error: storableError(error), returnUrl: httpsOnly(error.returnUrl) }));
       if (!canOpenAgain(error)) show(linkSettled());
     }
   });

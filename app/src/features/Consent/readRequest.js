@@ -1,6 +1,7 @@
 import { CodedError, MODES, plainLine } from '@protocol';
 import { toASCII } from 'punycode/';
 
+export const httpsOnly = (url) => (url?.startsWith('https://') ? url : null);
 const isTime = (text) => !Number.isNaN(Date.parse(text));
 
 /** The relay's reply, with everything that a site wrote made safe to draw. */
@@ -13,6 +14,6 @@ export function readRequest(id, reply) {
     requesterName: plainLine(reply.requesterName),
     requesterDomain: toASCII(plainLine(reply.requesterDomain).toLowerCase()),
     purpose: plainLine(reply.purpose),
-    returnUrl: reply.returnUrl?.startsWith('https://') ? reply.returnUrl : null,
+    returnUrl: httpsOnly(reply.returnUrl),
   };
 }

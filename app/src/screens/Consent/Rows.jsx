@@ -41,7 +41,6 @@ export default function Rows({ disclosure, request, frozen }) {
                 request={request}
                 frozen={frozen}
                 sendsBirthDate={sendsBirthDate}
-                documentId={sources.document?.selectedId}
                 offersRemedy={
                   section.findLastIndex(({ unavailable }) => unavailable === row.unavailable) ===
                   index

@@ -13,7 +13,7 @@ export default function WayOut({ action }) {
   const { t } = useLocale();
   // A scanned request belongs to another screen, so this phone's browser is left alone.
   const byLink = useSelector((state) => state.incoming.link?.via === 'link');
-  const canReturn = useSelector((state) => byLink && Boolean(state.consent.request?.returnUrl));
+  const canReturn = useSelector((state) => byLink && Boolean(state.consent.returnUrl));
   const leads = !action || action.props.disabled;
 
   function goToSite() {

@@ -16,10 +16,10 @@ export const sessionRejected = createAction('relay/sessionRejected');
  */
 function describeFailure({ response }) {
   if (!response) return { code: 'offline' };
-  const { code, sameResponse } = response.data?.error ?? {};
+  const { code, sameResponse, returnUrl } = response.data?.error ?? {};
   if (ERROR_STATUS[code] !== response.status) return { code: 'unavailable' };
   const retryAfter = Number(response.headers['retry-after']) || undefined;
-  return { code, refused: response.status < 500, sameResponse, retryAfter };
+  return { code, refused: response.status < 500, sameResponse, returnUrl, retryAfter };
 }
 
 async function baseQuery({ url, method = 'POST', body }, { signal, dispatch }) {
