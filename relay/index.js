@@ -4,7 +4,7 @@ import { createKeyring } from './crypto/keyring.js';
 import { loadSecrets, newSecrets } from './crypto/secrets.js';
 import { apiScope } from './http/api.js';
 import { sendError, sendNotFound } from './http/errors.js';
-import { openDatabase } from './storage/database.js';
+import { hasDatabase, openDatabase } from './storage/database.js';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 const RECEIVE_TIMEOUT_MS = 30_000;
@@ -13,7 +13,10 @@ const PURGE_INTERVAL_MS = 10_000;
 /** The keyring and every area's store, without a server. */
 export async function openStorage({ dataDir, inMemory = false, clock = Date }) {
   if (Boolean(dataDir) === inMemory) throw new TypeError('Give either dataDir or inMemory.');
-  const keyring = await createKeyring(inMemory ? newSecrets() : loadSecrets(dataDir));
+  const secrets = inMemory
+    ? newSecrets()
+    : loadSecrets(dataDir, { mustExist: hasDatabase(dataDir) });
+  const keyring = await createKeyring(secrets);
   const migrations = Object.assign({}, ...AREAS.map((area) => area.migrations));
   const db = await openDatabase({ dataDir, migrations });
   const stores = Object.fromEntries(

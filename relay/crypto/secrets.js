@@ -28,10 +28,15 @@ function createOnce(file) {
 }
 
 /** The relay's secrets in `dataDir`, made on first use. */
-export function loadSecrets(dataDir) {
+export function loadSecrets(dataDir, { mustExist }) {
   const file = join(dataDir, 'secrets.json');
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  if (!existsSync(file)) createOnce(file);
+  if (!existsSync(file)) {
+    // New secrets over an old database would lock every account out and change every `sub`.
+    if (mustExist)
+      throw new CodedError('invalid_secrets', `${file} is missing. Restore it from a backup.`);
+    createOnce(file);
+  }
   const text = readFileSync(file, 'utf8');
   try {
     return JSON.parse(text);

@@ -7,6 +7,9 @@ import { LruMap } from 'toad-cache';
 
 const CACHED_STATEMENTS = 200;
 
+const fileIn = (dataDir) => join(dataDir, 'relay.sqlite');
+export const hasDatabase = (dataDir) => existsSync(fileIn(dataDir));
+
 /** When two processes switch a new file at once, SQLite refuses one instead of making it wait. */
 async function switchToWal(sqlite, triesLeft = 20) {
   try {
@@ -19,7 +22,7 @@ async function switchToWal(sqlite, triesLeft = 20) {
 }
 
 async function openSqlite(dataDir) {
-  const file = dataDir && join(dataDir, 'relay.sqlite');
+  const file = dataDir && fileIn(dataDir);
   // SQLite would create the file readable by all. Its log files inherit this mode.
   if (file && !existsSync(file)) appendFileSync(file, '', { mode: 0o600 });
   const sqlite = new Sqlite(file || ':memory:');
